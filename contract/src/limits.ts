@@ -15,6 +15,7 @@ export const LIMITS = {
   codeSeconds: 180,
   codeAttempts: 5,
   pageSize: 200,
+  selectedCards: 1_000,
   pointsPerNewCard: 1_000,
   daysUntilErased: 30,
 } as const;

@@ -1,0 +1,4 @@
+export * from './errorCodes';
+export * from './errors';
+export * from './route';
+export * from './values';

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+
+// PostgreSQL can store neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/gu;
+
+const text = (limit: number): z.ZodString =>
+  z
+    .string()
+    .overwrite((value) => value.replace(UNSTORABLE, '').normalize('NFC').trim())
+    .max(limit);
+
+export const Id = z.guid().toLowerCase();
+export const Instant = z.iso.datetime({ offset: true });
+export const ShortText = text(LIMITS.fieldLength);
+export const LongText = text(LIMITS.longTextLength);
+export const RequiredText = ShortText.min(1);
+
+export const ById = z.object({ id: Id });
+export const Done = z.object({});
+
+export const PageQuery = z.object({
+  cursor: ShortText.optional(),
+  limit: z.int().min(1).max(LIMITS.pageSize).default(50),
+});
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}

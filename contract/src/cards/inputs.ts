@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { Id, Instant, LongText, ShortText } from '../api/values';
+import { CONTACT_FIELDS } from '../contact/fields';
+import type { ContactField } from '../contact/fields';
+import { LIMITS } from '../limits';
+import { MediaKey } from '../media/models';
+import { BOOKS, CARD_SOURCES, SHARE_SCOPES } from './models';
+
+const typed = ShortText.nullish();
+
+export const ContactInput = z.object(
+  Object.fromEntries(CONTACT_FIELDS.map((field) => [field, typed])) as Record<ContactField, typeof typed>,
+);
+
+export const Tags = z
+  .array(ShortText.overwrite((tag) => tag.replace(/^[#\s]+/, '')).max(LIMITS.tagLength))
+  .overwrite((tags) => [...new Set(tags.filter(Boolean))])
+  .max(LIMITS.tagsPerCard);
+
+/** What a person can type on a card. */
+export const CardContent = ContactInput.extend({ memo: LongText.nullish(), tags: Tags.optional() });
+export type CardContent = z.infer<typeof CardContent>;
+
+export const Sharing = z.object({ shareScope: z.enum(SHARE_SCOPES), sharedWith: z.array(Id).optional() });
+export type Sharing = z.infer<typeof Sharing>;
+
+export const NewCard = CardContent.extend({
+  ...Sharing.shape,
+  id: Id.optional(),
+  source: z.enum(CARD_SOURCES),
+  inMyBook: z.boolean().optional(),
+  captureId: Id.optional(),
+  imageKey: MediaKey.optional(),
+  dupOfId: Id.optional(),
+});
+export type NewCard = z.infer<typeof NewCard>;
+
+export const CardEdit = CardContent.extend({
+  ...Sharing.partial().shape,
+  id: Id,
+  updatedAt: Instant.describe('When the edit was made; the latest edit wins'),
+  captureId: Id.optional().describe("Takes this capture's image, and finishes it"),
+});
+export type CardEdit = z.infer<typeof CardEdit>;
+
+export const CardFilter = z.object({
+  book: z.enum(BOOKS).default('my'),
+  q: ShortText.optional(),
+  companyName: ShortText.optional(),
+  tag: ShortText.optional(),
+  ownerId: Id.optional(),
+  from: Instant.optional().describe('Created at or after'),
+  to: Instant.optional().describe('Created before'),
+  canOpen: z.boolean().optional(),
+});
+export type CardFilter = z.infer<typeof CardFilter>;

@@ -1,0 +1,2 @@
+export * from './bizNo';
+export * from './models';
