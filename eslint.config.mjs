@@ -36,7 +36,13 @@ export default defineConfig(
     files: ['app/**/*.{ts,tsx}', 'dev/client/**/*.{ts,tsx}'],
     extends: [expo.filter((config) => config.plugins?.['react-hooks'])],
   },
-  { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescript.configs.recommended],
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
   {
     rules: {

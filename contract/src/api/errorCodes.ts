@@ -38,7 +38,8 @@ export const ERRORS = {
   ],
   not_an_image: [415, 'The file is not a JPEG, PNG, WebP or HEIC image'],
   recognition_limit: [429, `A user may have ${LIMITS.recognitionsPerHour} cards recognised in an hour`],
-  capture_finished: [409, 'This capture has already been saved'],
+  batch_full: [409, `A batch may hold ${LIMITS.batchPhotos} photos at most`],
+  capture_finished: [409, 'This capture has already been saved or discarded'],
 
   duplicate: [409, 'The company already has a card for this person'],
   name_required: [400, 'A card needs a name or a company'],

@@ -51,6 +51,6 @@ export const CardFilter = z.object({
   ownerId: Id.optional(),
   from: Instant.optional().describe('Created at or after'),
   to: Instant.optional().describe('Created before'),
-  canOpen: z.boolean().optional(),
+  canOpen: z.union([z.boolean(), z.stringbool()]).optional(),
 });
 export type CardFilter = z.infer<typeof CardFilter>;

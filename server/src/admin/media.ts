@@ -1,0 +1,3 @@
+import type { MediaHolder } from '../media/holders';
+
+export const adminMedia: MediaHolder[] = [];

@@ -1,0 +1,3 @@
+export const adminRouter = {};
+
+export const adminFileHandlers = {};

@@ -1,0 +1,3 @@
+export const cardRouter = {};
+
+export const cardFileHandlers = {};

@@ -1,0 +1,42 @@
+import { ApiError } from '@inyeon/contract';
+import { sql } from 'drizzle-orm';
+import type { SQL, SQLWrapper } from 'drizzle-orm';
+import type { Database, Transaction } from './database';
+
+/** The row that a query by id gave. Another company's row is as missing as one that never was. */
+export function found<Row>([row]: Row[]): Row {
+  if (!row) throw new ApiError('not_found');
+  return row;
+}
+
+/** Like `inArray`, but with one parameter however many values there are. */
+export const isAnyOf = (column: SQLWrapper, values: readonly string[]): SQL =>
+  sql`${column} = any(${sql.param(values)})`;
+
+export const secondsFromNow = (seconds: number): SQL => sql`now() + make_interval(secs => ${seconds})`;
+export const daysAgo = (days: number): SQL => sql`now() - make_interval(days => ${days})`;
+
+/** A transaction that runs alone among those with the same key, such as a company's id, across all processes. */
+export function exclusively<Result>(
+  db: Database,
+  key: string,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+    return work(tx);
+  });
+}
+
+/** Code points put Hangul in dictionary order, which some database locales do not. */
+export const byName = (column: SQLWrapper): SQL => sql`lower(${column}) collate "C"`;
+
+/** Builds a hot query once for each database, since building and planning it costs more than running it. */
+export function preparedOnce<Query>(build: (db: Database) => Query): (db: Database) => Query {
+  const built = new WeakMap<Database, Query>();
+  return (db) => {
+    const query = built.get(db) ?? build(db);
+    built.set(db, query);
+    return query;
+  };
+}

@@ -1,0 +1,31 @@
+import { adminFileHandlers, adminRouter } from './admin/router';
+import { boardRouter } from './boards/router';
+import { captureFileHandlers, captureRouter } from './captures/router';
+import { cardFileHandlers, cardRouter } from './cards/router';
+import { companyRouter } from './company/router';
+import { entryRouter } from './entry/router';
+import { exchangeRouter } from './exchanges/router';
+import { formRouter } from './forms/router';
+import type { FileHandlers } from './http/fileRoute';
+import { serviceRouter } from './http/serviceRouter';
+import { mediaFileHandlers } from './media/router';
+import { mediaHolders } from './mediaHolders';
+
+export const router = {
+  ...serviceRouter,
+  ...entryRouter,
+  ...companyRouter,
+  ...captureRouter,
+  ...cardRouter,
+  ...adminRouter,
+  ...boardRouter,
+  ...formRouter,
+  ...exchangeRouter,
+};
+
+export const fileHandlers = {
+  ...mediaFileHandlers(mediaHolders),
+  ...captureFileHandlers,
+  ...cardFileHandlers,
+  ...adminFileHandlers,
+} as FileHandlers;
