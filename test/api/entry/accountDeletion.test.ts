@@ -1,0 +1,53 @@
+import { accounts, companies, users } from '@inyeon/server/company/tables';
+import { daysAgo } from '@inyeon/server/db/queries';
+import { openSession } from '@inyeon/server/entry/sessions';
+import { keepHouse } from '@inyeon/server/housekeeping';
+import { eq } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { connect } from '../../support/client';
+import { addCompany, addOffice, addPerson } from '../../support/people';
+import { suiteServer } from '../suiteServer';
+
+const server = await suiteServer();
+const { db } = server;
+
+test('deleting an account erases its phone number, ends its sessions and its lead of a team', async () => {
+  const { lead, admin } = await addOffice(server);
+  await lead.api.me.delete();
+  await expect(lead.api.me.get()).rejects.toMatchObject({ status: 401 });
+  expect(await db.$count(accounts, eq(accounts.phone, lead.phone))).toBe(0);
+  expect(await db.$count(users, eq(users.phone, lead.phone))).toBe(0);
+  const { people, teams } = await admin.api.company.staff();
+  expect(people.map(({ id }) => id)).not.toContain(lead.id);
+  expect(teams).toMatchObject([{ leadUserId: null }]);
+});
+
+test('the only admin cannot leave other staff behind', async () => {
+  const { admin, company } = await addOffice(server);
+  await expect(admin.api.me.delete({ closeCompany: true })).rejects.toMatchObject({ code: 'last_admin' });
+  await addPerson(server, company.id, { role: 'admin' });
+  await expect(admin.api.me.delete()).resolves.toEqual({});
+});
+
+test('the last user closes the company after confirming, and it is erased 30 days later', async () => {
+  const { admin, company } = await addCompany(server);
+  await expect(admin.api.me.delete()).rejects.toMatchObject({ code: 'last_user' });
+  await admin.api.me.delete({ closeCompany: true });
+
+  const { api } = connect(server.url, (await openSession(db, admin.phone)).token);
+  expect((await api.membership.join({ bizNo: company.bizNo, name: '김하늘' })).company.id).not.toBe(
+    company.id,
+  );
+
+  for (const [days, remaining] of [
+    [29, 1],
+    [31, 0],
+  ]) {
+    await db
+      .update(companies)
+      .set({ closedAt: daysAgo(days) })
+      .where(eq(companies.id, company.id));
+    await keepHouse(server.services);
+    expect(await db.$count(users, eq(users.companyId, company.id))).toBe(remaining);
+  }
+});
