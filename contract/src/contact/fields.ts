@@ -23,3 +23,13 @@ export type Region = [x: number, y: number][];
 
 export const RECOGNITION_FAILURES = ['not_an_image', 'image_too_large', 'no_text', 'too_blurred'] as const;
 export type RecognitionFailure = (typeof RECOGNITION_FAILURES)[number];
+
+export interface Correction {
+  value: string;
+  /** A character was put right, as opposed to the value being reformatted. */
+  corrected: boolean;
+  /** False for a number, e-mail or web address that was kept as written because it cannot be one. */
+  valid: boolean;
+  /** What was written beside the value and has no field, to be offered for the memo. */
+  rest: string;
+}
