@@ -1,0 +1,3 @@
+export { RecognitionError } from './errors';
+export { createRecogniser, type Recogniser, type RecogniserOptions } from './recogniser';
+export type { CardReading, CardText, RecognisedCard, TextLine } from './types';

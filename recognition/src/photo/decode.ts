@@ -1,0 +1,97 @@
+import { LIMITS } from '@inyeon/contract';
+import sharp, { type Sharp } from 'sharp';
+import { RecognitionError } from '../errors';
+import { boundsOf, mapQuad, type Quad, type Size } from '../geometry/points';
+import { clamp } from '../statistics';
+import { toRaster, type Raster } from './raster';
+
+const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'heif'];
+const SMALLEST_SIDE = 16;
+const LARGEST_WORKING_SIDE = 2048;
+/** From this factor up, sharp has libjpeg decode at half size, which is several times faster. */
+const CHEAP_SHRINK = 3;
+const SMALLEST_WORKING_SIDE = 1280;
+/** Below this many pixels across a card, its small print suffers. */
+const ENOUGH_CARD_SIDE = 760;
+const CLOSE_UP_SIDE = 1600;
+
+// Each photo is seen once, so the cache would only hold memory.
+sharp.cache(false);
+
+/** A card's corners, and the pixels that they refer to. */
+export interface CardView {
+  raster: Raster;
+  corners: Quad;
+}
+
+export interface Photo {
+  /** The whole photo at a size that is quick to work on. */
+  overview: Raster;
+  /** A part of the overview, decoded again if it is small there and the file holds more detail. */
+  closeUp(corners: Quad): Promise<CardView>;
+}
+
+interface Source extends Size {
+  open(): Sharp;
+}
+
+export async function decodePhoto(bytes: Buffer): Promise<Photo> {
+  try {
+    const source = await inspect(bytes);
+    const overview = await shrink(source.open(), workingSide(Math.max(source.width, source.height)));
+    if (Math.min(overview.width, overview.height) < SMALLEST_SIDE) throw new RecognitionError('no_text');
+    return { overview, closeUp: (corners) => closeUp(source, { raster: overview, corners }) };
+  } catch (cause) {
+    throw cause instanceof RecognitionError ? cause : new RecognitionError('not_an_image', { cause });
+  }
+}
+
+async function inspect(bytes: Buffer): Promise<Source> {
+  if (bytes.length > LIMITS.photoBytes) throw new RecognitionError('image_too_large');
+  // Some phones write JPEGs that libjpeg warns about and yet decodes whole.
+  const open = (): Sharp => sharp(bytes, { autoOrient: true, failOn: 'truncated', limitInputPixels: false });
+  const { format, compression, autoOrient: size } = await open().metadata();
+  if (!PHOTO_FORMATS.includes(format)) throw new RecognitionError('not_an_image');
+  if (size.width * size.height > LIMITS.photoPixels) throw new RecognitionError('image_too_large');
+  return compression === 'hevc' ? decodeHeic(bytes) : { ...size, open };
+}
+
+/** Prebuilt sharp reads a HEIC file's header but not its pixels. */
+async function decodeHeic(buffer: Buffer): Promise<Source> {
+  const { default: decode } = await import('heic-decode');
+  const { data, width, height } = await decode({ buffer });
+  return { width, height, open: () => sharp(data, { raw: { width, height, channels: 4 } }) };
+}
+
+function workingSide(side: number): number {
+  const cheapSide = Math.floor(side / CHEAP_SHRINK);
+  return Math.min(LARGEST_WORKING_SIDE, cheapSide >= SMALLEST_WORKING_SIDE ? cheapSide : side);
+}
+
+function shrink(image: Sharp, side: number): Promise<Raster> {
+  return toRaster(
+    image
+      .resize(side, side, { fit: 'inside', kernel: 'cubic', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .toColourspace('srgb'),
+  );
+}
+
+async function closeUp(source: Source, view: CardView): Promise<CardView> {
+  const gain = source.width / view.raster.width;
+  const area = boundsOf(
+    view.corners.map(({ x, y }) => ({
+      x: clamp(Math.round(x * gain), 0, source.width),
+      y: clamp(Math.round(y * gain), 0, source.height),
+    })),
+  );
+  const isSharpEnough = gain < 1.3 || Math.max(area.width, area.height) / gain >= ENOUGH_CARD_SIDE;
+  if (isSharpEnough || Math.min(area.width, area.height) < SMALLEST_SIDE) return view;
+  const raster = await shrink(source.open().extract(area), CLOSE_UP_SIDE);
+  const scale = raster.width / area.width;
+  const corners = mapQuad(view.corners, ({ x, y }) => ({
+    x: (x * gain - area.left) * scale,
+    y: (y * gain - area.top) * scale,
+  }));
+  return { raster, corners };
+}
