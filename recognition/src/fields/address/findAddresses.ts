@@ -1,0 +1,120 @@
+import { withoutLegalForm } from '@inyeon/contract';
+import { type Finding, rank, type Search, weigh } from '../evidence';
+import { continuations } from '../layout/neighbours';
+import { hasHangul, hasWords, type Piece, slice } from '../layout/pieces';
+import { repairLatinWords } from '../spelling/latinWords';
+import { respell } from '../spelling/syllables';
+import { ENDORSEMENT } from '../vocabulary/decoys';
+import { ADDRESS_LABEL, HEAD_OFFICE, OTHER_OFFICE } from '../vocabulary/labels';
+import { DISTRICT_WORDS, PROVINCE_WORDS } from '../vocabulary/places';
+import { LATIN_TITLE } from '../vocabulary/titles';
+import { words } from '../vocabulary/words';
+import { addressParts, koreanAddressStart } from './addressParts';
+
+const OFFICE = `(?:${HEAD_OFFICE}|(?:[가-힣\\d]{1,4} ?|[a-z&]+ )?${OTHER_OFFICE})(?![a-z])`;
+const LABEL = new RegExp(`^(?:[[(]?(?:${OFFICE}|${ADDRESS_LABEL}(?![a-z]))[ .:)\\]|/·]*)+`, 'i');
+const LETTER_OR_ICON = /^[^\d\s#([우][ .:)|]+(?!O\.? ?Box)|^[가-힣](?=[\dA-Z#][^가-힣]*$)/;
+const IS_HEAD_OFFICE = new RegExp(`^\\W*${HEAD_OFFICE}`, 'i');
+const OTHER_MATTER = new RegExp(`\\b${LATIN_TITLE}\\b|\\d:\\d\\d|계좌|등록번호|사업자|출구`, 'i');
+const PLACE_NAMES = words(`${PROVINCE_WORDS} ${DISTRICT_WORDS}`).filter((name) => name.length > 2);
+const ADDRESS_WORDS = [...PLACE_NAMES, '빌딩', '타워', '번길', '번지', '센터', '밸리', '디지털', '테크노'];
+
+const textOf = (lines: Piece[]): string => lines.map(({ text }) => text).join(' ');
+
+function mayBeAddress({ text }: Piece): boolean {
+  const parts = addressParts(text);
+  if (parts.includes('street') && parts.length > 1) return true;
+  const namesCompany = !/\d/.test(text) && withoutLegalForm(text) !== text.replace(/,$/, '');
+  return parts.length > 0 && !namesCompany && !ENDORSEMENT.test(text) && !OTHER_MATTER.test(text);
+}
+
+function mayBegin(line: Piece): boolean {
+  if (!mayBeAddress(line)) return false;
+  const parts = addressParts(line.text);
+  // Korean addresses run from the province down to the room, others from the room up.
+  if (/[가-힣]{2}/.test(line.text))
+    return parts.some((part) => part !== 'unit') && /\d|[시군구읍면동로길]$/.test(line.text);
+  return /\d/.test(line.text) || parts.includes('street') || parts.includes('unit');
+}
+
+function carriesOn(address: Piece[], line: Piece): boolean {
+  const text = textOf(address);
+  const [has, adds] = [addressParts(text), addressParts(line.text)];
+  if (LABEL.test(line.text)) return false;
+  if (/\([^)]*$/.test(text) && /^[^(]*\)/.test(line.text)) return true;
+  if (/[로길동]$/.test(text) && /^\d+(?:-\d+)?\b/.test(line.text)) return true;
+  if (!mayBeAddress(line)) return false;
+  if (!/[가-힣]{2}/.test(text) && /[a-z]{3}/i.test(text)) {
+    const isComplete = has.includes('region') || has.includes('postcode');
+    return (
+      !/[가-힣]{2}/.test(line.text) && !(isComplete && has.includes('street') && adds.includes('street'))
+    );
+  }
+  return !has.includes('street')
+    ? !(has.includes('region') && adds.includes('region'))
+    : addsOnlyDetail(adds);
+}
+
+function addsOnlyDetail(parts: string[]): boolean {
+  const isWholeAddress = parts.includes('street') && (parts.includes('district') || parts.includes('region'));
+  return !isWholeAddress && (parts.includes('unit') || parts.includes('postcode'));
+}
+
+function linesFrom(first: Piece, others: Piece[]): Piece[] {
+  const address = [first];
+  for (;;) {
+    const free = others.filter((other) => !address.includes(other));
+    const nearby = address.toReversed().flatMap((line) => continuations(line, free));
+    const next = nearby.find((line) => carriesOn(address, line));
+    if (!next) return address;
+    address.push(next);
+  }
+}
+
+function isAddress(lines: Piece[]): boolean {
+  const text = textOf(lines);
+  const parts = addressParts(text);
+  return /\d/.test(text) && parts.length + Number(LABEL.test(text)) >= 2;
+}
+
+function read([first, ...others]: [Piece, ...Piece[]]): { address: Finding; before: Piece } {
+  const labelEnd = (LABEL.exec(first.text) ?? LETTER_OR_ICON.exec(first.text))?.[0].length ?? 0;
+  const start = Math.max(labelEnd, koreanAddressStart(first.text) ?? 0);
+  const opening = slice(first, start);
+  const pieces = [opening, ...others];
+  const joined = (lines: Piece[]): string =>
+    lines
+      .map(({ text }, index) => (index === 0 && first.text.endsWith(',') ? `${text},` : text))
+      .join(' ')
+      .replace(/[ ,|/]+$/, '');
+  const value = repairLatinWords(joined(pieces.map((piece) => respell(piece, ADDRESS_WORDS))));
+  const parts = addressParts(value);
+  const unsure = !parts.includes('street') || parts.every((part) => part === 'street' || part === 'unit');
+  return {
+    address: { value, pieces, unsure, corrected: value !== joined(pieces) },
+    before: slice(first, labelEnd, start),
+  };
+}
+
+/** The card's addresses, the one to keep first: in Hangul, and the head office's. */
+export function findAddresses(pieces: Piece[]): Search<Finding> {
+  const groups: [Piece, ...Piece[]][] = [];
+  let rest = pieces;
+  for (const first of pieces.filter(mayBegin)) {
+    const lines = rest.includes(first) ? linesFrom(first, rest) : [];
+    if (!isAddress(lines)) continue;
+    groups.push([first, ...lines.slice(1)]);
+    rest = rest.filter((piece) => !lines.includes(piece));
+  }
+  const readings = rank(groups, (lines) =>
+    weigh([
+      [addressParts(textOf(lines)).includes('street'), 4],
+      [hasHangul(textOf(lines).slice(2)), 2],
+      [IS_HEAD_OFFICE.test(textOf(lines)), 1],
+    ]),
+  ).map(({ candidate }) => read(candidate));
+  return {
+    found: readings.map(({ address }) => address),
+    rest: [...rest, ...readings.map(({ before }) => before).filter(hasWords)],
+  };
+}

@@ -1,0 +1,50 @@
+import type { Piece } from './layout/pieces';
+
+/** A value for a field, with the print that it was read from. */
+export interface Finding {
+  value: string;
+  pieces: Piece[];
+  /** The choice or the reading may be wrong. */
+  unsure: boolean;
+  corrected?: boolean;
+  /** Something else on the card spells the same, so faint print is no cause for doubt. */
+  confirmed?: boolean;
+}
+
+/** What one search took from the card, and the print that it left for the next. */
+export interface Search<Found> {
+  found: Found[];
+  rest: Piece[];
+}
+
+/** How far a clue holds (true, or a degree), and what it counts for. */
+export type Clue = [holds: boolean | number, weight: number];
+
+export function weigh(clues: Clue[]): number {
+  return clues.reduce((sum, [holds, weight]) => sum + Number(holds) * weight, 0);
+}
+
+export interface Ranked<Candidate> {
+  candidate: Candidate;
+  score: number;
+}
+
+/** Best first; of equals, the one that came first. */
+export function rank<Candidate>(
+  candidates: readonly Candidate[],
+  scoreOf: (candidate: Candidate) => number,
+): Ranked<Candidate>[] {
+  return candidates
+    .map((candidate) => ({ candidate, score: scoreOf(candidate) }))
+    .sort((a, b) => b.score - a.score);
+}
+
+/** The best candidate, if it scores above `floor`. */
+export function best<Candidate>(
+  candidates: readonly Candidate[],
+  scoreOf: (candidate: Candidate) => number,
+  floor = -Infinity,
+): Candidate | undefined {
+  const [first] = rank(candidates, scoreOf);
+  return first && first.score > floor ? first.candidate : undefined;
+}

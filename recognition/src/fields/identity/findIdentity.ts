@@ -1,0 +1,66 @@
+import { lettersAndDigits } from '@inyeon/contract';
+import type { Finding } from '../evidence';
+import type { Piece } from '../layout/pieces';
+import { repairLatinWords } from '../spelling/latinWords';
+import { respell } from '../spelling/syllables';
+import { LINE_OF_WORK_WORDS } from '../vocabulary/departments';
+import { INSTITUTION_WORDS } from '../vocabulary/organisations';
+import { OCCUPATION_WORDS, RANK_WORDS } from '../vocabulary/titles';
+import { words } from '../vocabulary/words';
+import { chooseCompany } from './chooseCompany';
+import { chooseName } from './chooseName';
+import { chooseDept, chooseTitle } from './chooseRole';
+import { phrasesOf } from './phrases';
+import type { Surroundings } from './surroundings';
+
+export interface Identity {
+  findings: Record<'name' | 'companyName' | 'title' | 'dept', Finding | undefined>;
+  latinName: string | undefined;
+  rest: Piece[];
+}
+
+/** Words of two syllables are too like one another, and like names, to be guessed from one. */
+const KNOWN_WORDS = words(
+  `${RANK_WORDS} ${OCCUPATION_WORDS} ${INSTITUTION_WORDS} ${LINE_OF_WORK_WORDS} 주식회사 법무법인`,
+).filter((word) => word.length > 2);
+
+function repaired(line: Piece): Piece {
+  return {
+    ...line,
+    text: repairLatinWords(respell(line, KNOWN_WORDS).text).replace(/[([{][주추쥬][)\]}]/, '(주)'),
+  };
+}
+
+/** Who the card is for: the name first, as it anchors the rest, then company, title and department. */
+export function findIdentity(asRead: Piece[], card: Surroundings): Identity {
+  const { name, latinName, rest: lines } = chooseName(asRead.map(repaired), card);
+  const person = name?.pieces ?? [];
+  const parsed = lines.map((line) => ({ line, phrases: phrasesOf(line) }));
+  const { company, rest } = chooseCompany(
+    parsed.flatMap(({ phrases }) => phrases),
+    person[0],
+    card,
+  );
+
+  const companyLetters = lettersAndDigits(company?.value ?? '');
+  const phrases = rest.filter(
+    ({ kind, piece }) => kind === 'title' || !companyLetters.startsWith(lettersAndDigits(piece.text)),
+  );
+  const title = chooseTitle(phrases, person, card.isKorean);
+  const untitled = phrases.filter(({ piece }) => !title?.pieces.includes(piece));
+  const dept = chooseDept(untitled, [...person, ...(title?.pieces ?? [])], card.isKorean);
+  const unused = untitled.filter(({ piece }) => !dept?.pieces.includes(piece));
+
+  const marked = (finding: Finding | undefined): Finding | undefined => {
+    const wasRepaired = finding?.pieces.some(({ text }) => !asRead.some((line) => line.text.includes(text)));
+    return finding && wasRepaired ? { ...finding, corrected: true } : finding;
+  };
+  return {
+    findings: { name: marked(name), companyName: marked(company), title: marked(title), dept: marked(dept) },
+    latinName,
+    rest: parsed.flatMap(({ line, phrases: own }) => {
+      const left = own.filter((phrase) => unused.includes(phrase));
+      return left.length === own.length ? line : left.map(({ piece }) => piece);
+    }),
+  };
+}

@@ -1,0 +1,84 @@
+import { around, hasHangul, type Piece, slice } from '../layout/pieces';
+import { asKoreanName, asLatinName } from './nameShapes';
+import type { Phrase } from './phrase';
+import { phrasesOf } from './phrases';
+
+export interface NameCandidate {
+  name: string;
+  script: 'hangul' | 'latin' | 'hanja';
+  piece: Piece;
+  line: Piece;
+  /** The rest of its line. */
+  others: Piece[];
+  /** The evidence of its own letters, and of how cleanly it parts from the rest of its line. */
+  shape: number;
+}
+
+interface Stretch {
+  start: number;
+  end: number;
+}
+
+/** Every run of `fewest` to `most` tokens in which only `joint` stands between one and the next. */
+function runsOf(text: string, token: RegExp, joint: RegExp, [fewest, most]: [number, number]): Stretch[] {
+  const tokens = [...text.matchAll(token)].map((match) => ({
+    start: match.index,
+    end: match.index + match[0].length,
+  }));
+  return tokens.flatMap(({ start }, first) => {
+    const following = tokens.slice(first, first + most);
+    const broken = following.findIndex(
+      (next, at) => at > 0 && !joint.test(text.slice(following[at - 1]?.end, next.start)),
+    );
+    return following.slice(fewest - 1, broken < 0 ? most : broken).map(({ end }) => ({ start, end }));
+  });
+}
+
+const SCRIPTS = [
+  { script: 'hangul', token: /[가-힣]/g, joint: /^ ?$/, lengths: [2, 4], asName: asKoreanName },
+  { script: 'hanja', token: /\p{sc=Han}/gu, joint: /^ ?$/, lengths: [2, 5], asName: (): number => 1 },
+  {
+    script: 'latin',
+    token: /\p{sc=Latin}[\p{sc=Latin}'’-]*\.?/gu,
+    joint: /^,? ?$/,
+    lengths: [2, 5],
+    asName: (name: string): number => (/^\p{Lu}/u.test(name) ? asLatinName(name) : asLatinName(name) - 2),
+  },
+] satisfies ({ script: NameCandidate['script']; lengths: [number, number] } & Record<string, unknown>)[];
+
+/** What it costs to cut a name from the phrase next to it, with `joint` printed between them. */
+function costOfCut(name: string, neighbour: Phrase | undefined, joint: string): number {
+  if (!neighbour) return 0;
+  const { kind, piece } = neighbour;
+  if (kind === 'title' || kind === 'credential') return 0;
+  if (hasHangul(name) !== hasHangul(piece.text) && !/^\d/.test(piece.text)) return joint ? 0 : 1;
+  if (/[|/·:(]/.test(joint)) return kind === 'other' ? 1 : 0;
+  const costs = { dept: 0.5, organisation: 1.5, other: 2.5 };
+  return costs[kind] + (joint ? 0 : 3);
+}
+
+/** Below this, no other evidence could make the letters a name. */
+const HOPELESS = -2;
+
+/** Every stretch of a line that could be a person's name. */
+export function nameCandidates(line: Piece): NameCandidate[] {
+  const { text } = line;
+  return SCRIPTS.flatMap(({ script, token, joint, lengths, asName }) =>
+    runsOf(text, token, joint, lengths).flatMap(({ start, end }) => {
+      const printed = text.slice(start, end);
+      const name = script === 'latin' ? printed : printed.replaceAll(' ', '');
+      const [before = ''] = /[^\p{L}\p{N}]*$/u.exec(text.slice(0, start)) ?? [];
+      const [after = ''] = /^[^\p{L}\p{N}]*/u.exec(text.slice(end)) ?? [];
+      const isJoined = (start > 0 && !before) || (end < text.length && !after);
+      const ownShape = asName(name) - (/[가-힣]{2} /.test(printed) ? 1 : 0);
+      if (ownShape < (isJoined ? 2 : HOPELESS)) return [];
+
+      const shape =
+        ownShape -
+        costOfCut(name, phrasesOf(slice(line, 0, start)).at(-1), before) -
+        costOfCut(name, phrasesOf(slice(line, end))[0], after);
+      if (shape < HOPELESS) return [];
+      return { name, script, piece: slice(line, start, end), line, others: around(line, start, end), shape };
+    }),
+  );
+}

@@ -1,0 +1,51 @@
+import { correctField } from '@inyeon/contract';
+import type { Finding, Search } from '../evidence';
+import { type Match, type Piece, slice, takeAll } from '../layout/pieces';
+import { MESSENGER } from '../vocabulary/decoys';
+import { EMAIL_LABEL } from '../vocabulary/labels';
+import { closeUpHost, PRINTED_HOST } from './hosts';
+
+const AT_HOST = new RegExp(` ?@ ?(?:(${PRINTED_HOST})|([a-z\\d-]+(?:[.,][a-z\\d-]+)+))`, 'gi');
+const LAST_WORD = /[\w.+-]+$/;
+/** A stray space splits a mailbox after a lower-case scrap or a sign, never after a number or a name. */
+const SPLIT_MAILBOX = /(?<![\w.+-])(?:[a-z][a-z\d._-]* ){1,2}[a-z\d._-]+$/;
+const WORD_LABEL = new RegExp(`${EMAIL_LABEL}(?:[ .:)|_-]+|(?<=e.?mail))(?=\\w[\\w.+ -]*$)`, 'i');
+const LETTER_LABEL = /^(?:[a-zA-Z][.:]? |[EM][._-](?=[a-z\d]))/;
+const LABEL_BEFORE = new RegExp(`(?:${EMAIL_LABEL}|(?<!\\S)\\S)?[ .:)|_-]*$`, 'i');
+
+function mailboxStart(before: string, dottedLabels: boolean): number | undefined {
+  const printed = SPLIT_MAILBOX.exec(
+    before.replace(/\S+\.(?:com|kr|net) /g, (web) => '|'.repeat(web.length)),
+  );
+  const mailbox = printed ?? LAST_WORD.exec(before);
+  if (!mailbox) return undefined;
+  const word = WORD_LABEL.exec(before);
+  if (word && word.index <= mailbox.index && word.index + word[0].length >= mailbox.index) {
+    return word.index + word[0].length;
+  }
+  const letter = LETTER_LABEL.exec(mailbox[0]) ?? (dottedLabels ? /^e\.(?=.)/.exec(mailbox[0]) : null);
+  return mailbox.index + (letter?.[0].length ?? 0);
+}
+
+function firstEmail(piece: Piece, dottedLabels: boolean): Match<Finding> | undefined {
+  for (const at of piece.text.matchAll(AT_HOST)) {
+    const [printed, host, oddHost = ''] = at;
+    const before = piece.text.slice(0, at.index);
+    const start = mailboxStart(before, dottedLabels);
+    const isHandle = MESSENGER.test(before) && (!host || printed.startsWith(' '));
+    if (start === undefined || isHandle) continue;
+
+    const end = at.index + printed.length;
+    const mailbox = before.slice(start).replace(/ |^[._-]+/g, '');
+    const { value, corrected, valid } = correctField('email', `${mailbox}@${closeUpHost(host ?? oddHost)}`);
+    const found = { value, corrected, pieces: [slice(piece, start, end)], unsure: !valid || !host };
+    return { found, start: before.slice(0, start).search(LABEL_BEFORE), end };
+  }
+  return undefined;
+}
+
+export function findEmails(pieces: Piece[]): Search<Finding> {
+  // Where numbers are labelled "t." and "m.", the "e." of e.kim@… is a label too.
+  const dottedLabels = pieces.some(({ text }) => /\b[tmf]\. ?[\d+(]/.test(text));
+  return takeAll(pieces, (piece) => firstEmail(piece, dottedLabels));
+}
