@@ -1,6 +1,7 @@
 export * from './correction';
 export * from './duplicateKeys';
 export * from './fields';
+export * from './gatherContact';
 export * from './legalForms';
 export * from './personName';
 export * from './phone';

@@ -33,3 +33,8 @@ export function splitName(name: string): NameParts {
   const familyStart = words.findIndex((word, index) => index > 0 && PARTICLE.test(word));
   return { family: words.slice(familyStart).join(' '), given: words.slice(0, familyStart).join(' ') };
 }
+
+/** A whole name in its own language's order: 홍길동, but Gildong Hong. */
+export function joinName({ family, given }: NameParts): string {
+  return tidy(/^[가-힣一-鿿]+$/.test(tidy(family + given)) ? family + given : `${given} ${family}`);
+}

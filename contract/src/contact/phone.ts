@@ -1,4 +1,4 @@
-import { type CountryCode, parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/max';
+import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { plain } from './plainText';
 
 export type { CountryCode };
@@ -18,16 +18,22 @@ const DIALLED_IN_KOREA = /^\(?(?:[+0]|82|1[568]\d\d\D*\d{4}$|10(?:\D*\d){8}$|\d\
 /** libphonenumber also accepts short codes, and 010 numbers that have lost a digit. */
 const WHOLE_KOREAN_NUMBER = /^(?:10\d{8}|(?!10)\d{8,})$/;
 /** New 010 ranges are handed out before libphonenumber lists them. */
-const KOREAN_MOBILE = /^\+8210[1-9]\d{7}$/;
+const KOREAN_MOBILE = /^(?:\+82|0)10([1-9]\d{3})(\d{4})$/;
+const KINDS: Record<string, ParsedPhone['kind']> = { MOBILE: 'mobile', FIXED_LINE: 'fixed' };
 
-const exists = (phone: PhoneNumber): boolean => KOREAN_MOBILE.test(phone.number) || phone.isValid();
-
-function readWhole(text: string, country: CountryCode): PhoneNumber | null {
-  if (BUSINESS_NUMBER.test(text)) return null;
-  const phone = parsePhoneNumberFromString(text.replace(/[^\d+]/g, ''), country);
-  if (!phone || !exists(phone)) return null;
-  if (phone.countryCallingCode !== '82') return phone;
-  return DIALLED_IN_KOREA.test(text) && WHOLE_KOREAN_NUMBER.test(phone.nationalNumber) ? phone : null;
+function readWhole(text: string, country: CountryCode): Omit<ParsedPhone, 'rest'> | null {
+  const digits = text.replace(/[^\d+]/g, '');
+  if (KOREAN_MOBILE.test(digits) && (country === 'KR' || digits.startsWith('+'))) {
+    return { e164: digits.replace(/^0/, '+82'), kind: 'mobile' };
+  }
+  const phone = BUSINESS_NUMBER.test(text) ? undefined : parsePhoneNumberFromString(digits, country);
+  // Only a valid number has a type.
+  const type = phone?.getType();
+  if (!phone || !type) return null;
+  const isWhole =
+    phone.countryCallingCode !== '82' ||
+    (DIALLED_IN_KOREA.test(text) && WHOLE_KOREAN_NUMBER.test(phone.nationalNumber));
+  return isWhole ? { e164: phone.number, kind: KINDS[type] ?? 'other' } : null;
 }
 
 /** Where the first number of a run of digits may end, likeliest first. */
@@ -37,12 +43,6 @@ function possibleEnds(run: string, country: CountryCode): number[] {
   // Joined up, 02-345-6789(1) would be another valid number.
   const beforeTail = (isKorean ? /^.{5,}\d{4}(?= ?[-/(] ?\d{1,2}$)/ : /^.{7,}\d(?= ?\(\d+$)/).exec(run);
   return beforeTail ? [beforeTail[0].length, ...ends] : ends;
-}
-
-function kindOf(phone: PhoneNumber): ParsedPhone['kind'] {
-  const type = KOREAN_MOBILE.test(phone.number) ? 'MOBILE' : phone.getType();
-  if (type === 'MOBILE') return 'mobile';
-  return type === 'FIXED_LINE' ? 'fixed' : 'other';
 }
 
 /** Reads the first telephone number of a text, written as it is dialled from `country`. */
@@ -56,15 +56,16 @@ export function parsePhone(text: string, country: CountryCode = 'KR'): ParsedPho
     if (!phone) continue;
     const before = line.slice(0, run.index).replace(LABEL, '');
     const after = line.slice(run.index + end).replace(/^[ ),./;|]+/, '');
-    return { e164: phone.number, kind: kindOf(phone), rest: `${before.trim()} ${after}`.trim() };
+    return { ...phone, rest: `${before.trim()} ${after}`.trim() };
   }
   return null;
 }
 
 /** A stored number as people write it: national for Korea, international elsewhere, else as it was printed. */
 export function formatPhone(value: string): string {
+  if (KOREAN_MOBILE.test(value)) return value.replace(KOREAN_MOBILE, '010-$1-$2');
   const phone = /^\+\d+$/.test(value) ? parsePhoneNumberFromString(value) : undefined;
-  if (!phone || !exists(phone)) return value;
+  if (!phone?.isValid()) return value;
   if (phone.countryCallingCode !== '82') return phone.formatInternational();
   const personal = /^(50\d)(\d{3,4})(\d{4})$/.exec(phone.nationalNumber);
   return personal ? `0${personal.slice(1).join('-')}` : phone.formatNational();
