@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { RecognitionError } from './errors';
+import { extractFields } from './fields';
 import { flattenCard } from './flatCard';
 import { loadDetector } from './networks/detector';
 import { loadReader } from './networks/reader';
@@ -46,13 +47,9 @@ export async function createRecogniser({
   return {
     readText: async (bytes) => (await read(bytes)).text,
     async recognise(bytes) {
-      const { raster, isUpsideDown } = await read(bytes);
+      const { text, raster, isUpsideDown } = await read(bytes);
       return {
-        fields: {},
-        unsure: [],
-        corrected: [],
-        regions: {},
-        unusedLines: [],
+        ...extractFields(text),
         ...(await encodeCardImages(raster, isUpsideDown)),
       };
     },
