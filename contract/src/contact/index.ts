@@ -7,4 +7,5 @@ export * from './personName';
 export * from './phone';
 export * from './plainText';
 export * from './search';
+export * from './toMessage';
 export * from './toVCard';
