@@ -1,6 +1,7 @@
 import { median } from '../statistics';
 import type { CardReading, CardText } from '../types';
 import { findAddresses } from './address/findAddresses';
+import { settleByCodes } from './contactCodes';
 import { best, type Finding } from './evidence';
 import { findIdentity } from './identity/findIdentity';
 import type { Surroundings } from './identity/surroundings';
@@ -49,7 +50,7 @@ export function extractFields(card: CardText): CardReading {
   const findings: Findings = {
     ...identity.findings,
     ...phones,
-    email: email && checkMailbox(checkHost(email, online, words), names),
+    email: email && checkHost(checkMailbox(email, names), online, words),
     web: web && checkHost(web, online, words),
     address,
   };
@@ -62,5 +63,6 @@ export function extractFields(card: CardText): CardReading {
     ...spare.flatMap(({ pieces }) => pieces),
     ...spareNumbers.map(({ whole }) => whole),
   ];
-  return toReading(findings, unused, card);
+  const settled = settleByCodes(findings, card.codes);
+  return toReading(settled.findings, [...unused, ...settled.displaced], card);
 }

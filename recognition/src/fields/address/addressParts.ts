@@ -31,7 +31,7 @@ const LATIN: Record<AddressPart, RegExp> = {
   postcode: new RegExp(
     [
       ...Object.values(POSTCODE_SHAPES).map(({ source }) => source),
-      '(?<![\\d-])(?:\\d{5,6}|\\d{3}-\\d{3,4})(?![\\d-])',
+      '(?<![\\d-])(?:\\d{5,6}|\\d{3}-\\d{3,4})(?![\\d-])|(?:^|[,-] ?)\\d{4}(?: ?[A-Z]{2})? [A-Z][^ ]+$',
     ].join('|'),
   ),
   region: new RegExp(`\\b(?:${COUNTRIES.map(({ places }) => places).join('|')})\\b|[都道府県省市]`, 'i'),
@@ -40,8 +40,9 @@ const LATIN: Record<AddressPart, RegExp> = {
     [
       `\\d.*[a-z].*\\b${LATIN_STREET}\\b|\\b${LATIN_STREET}\\b.*\\d|\\b(?:street|road|avenue)\\b`,
       '- ?(?:ro|daero|gil|dong|ri|chome)\\b|[a-z]daero\\b',
-      '(?:stra(?:ss|ß|b)e|str\\.|weg|platz|allee|gasse|ring|damm|ufer|straat|laan|gracht|gatan) ?\\d',
+      '(?:stra(?:ss|ß|b)e|str\\.?|weg|platz|allee|gasse|ring|damm|ufer|straat|laan|gracht|gatan) ?\\d',
       '\\d(?:丁目|号)',
+      '^\\d{1,4}[a-z]?,? [a-z]{3,} [a-z]{3}|[a-z]{3}\\.? \\d{1,3}[a-z]?[, |·]+(?:[a-z]{1,2}-)?\\d{4,5} [a-z]',
     ].join('|'),
     'i',
   ),

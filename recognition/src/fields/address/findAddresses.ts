@@ -1,12 +1,18 @@
 import { withoutLegalForm } from '@inyeon/contract';
 import { type Finding, rank, type Search, weigh } from '../evidence';
 import { continuations } from '../layout/neighbours';
-import { hasHangul, hasWords, type Piece, slice } from '../layout/pieces';
-import { repairLatinWords } from '../spelling/latinWords';
+import { hasHangul, hasWords, type Piece, replaceIn, slice } from '../layout/pieces';
+import { dictionaryOf, repairLatinWords } from '../spelling/latinWords';
 import { respell } from '../spelling/syllables';
 import { ENDORSEMENT } from '../vocabulary/decoys';
 import { ADDRESS_LABEL, HEAD_OFFICE, OTHER_OFFICE } from '../vocabulary/labels';
-import { DISTRICT_WORDS, PROVINCE_WORDS } from '../vocabulary/places';
+import {
+  COUNTRIES,
+  DISTRICT_WORDS,
+  LATIN_BUILDING,
+  LATIN_STREET,
+  PROVINCE_WORDS,
+} from '../vocabulary/places';
 import { LATIN_TITLE } from '../vocabulary/titles';
 import { words } from '../vocabulary/words';
 import { addressParts, koreanAddressStart } from './addressParts';
@@ -18,6 +24,10 @@ const IS_HEAD_OFFICE = new RegExp(`^\\W*${HEAD_OFFICE}`, 'i');
 const OTHER_MATTER = new RegExp(`\\b${LATIN_TITLE}\\b|\\d:\\d\\d|계좌|등록번호|사업자|출구`, 'i');
 const PLACE_NAMES = words(`${PROVINCE_WORDS} ${DISTRICT_WORDS}`).filter((name) => name.length > 2);
 const ADDRESS_WORDS = [...PLACE_NAMES, '빌딩', '타워', '번길', '번지', '센터', '밸리', '디지털', '테크노'];
+
+const LATIN_ADDRESS_WORDS = dictionaryOf(
+  [LATIN_STREET, LATIN_BUILDING, ...COUNTRIES.map(({ places }) => places), 'republic'].join(),
+);
 
 const textOf = (lines: Piece[]): string => lines.map(({ text }) => text).join(' ');
 
@@ -42,7 +52,7 @@ function carriesOn(address: Piece[], line: Piece): boolean {
   const [has, adds] = [addressParts(text), addressParts(line.text)];
   if (LABEL.test(line.text)) return false;
   if (/\([^)]*$/.test(text) && /^[^(]*\)/.test(line.text)) return true;
-  if (/[로길동]$/.test(text) && /^\d+(?:-\d+)?\b/.test(line.text)) return true;
+  if (/[로길동-]$/.test(text) && /^\d+(?:-\d+)?\b/.test(line.text)) return true;
   if (!mayBeAddress(line)) return false;
   if (!/[가-힣]{2}/.test(text) && /[a-z]{3}/i.test(text)) {
     const isComplete = has.includes('region') || has.includes('postcode');
@@ -77,19 +87,24 @@ function isAddress(lines: Piece[]): boolean {
   return /\d/.test(text) && parts.length + Number(LABEL.test(text)) >= 2;
 }
 
+function repaired(line: Piece): Piece {
+  return repairLatinWords(
+    replaceIn(respell(line, ADDRESS_WORDS), /(?<=\d)[충총증츰](?![가-힣])/g, () => '층'),
+    LATIN_ADDRESS_WORDS,
+  );
+}
+
 function read([first, ...others]: [Piece, ...Piece[]]): { address: Finding; before: Piece } {
   const labelEnd = (LABEL.exec(first.text) ?? LETTER_OR_ICON.exec(first.text))?.[0].length ?? 0;
-  const start = Math.max(labelEnd, koreanAddressStart(first.text) ?? 0);
-  const opening = slice(first, start);
-  const pieces = [opening, ...others];
-  const joined = (lines: Piece[]): string =>
-    lines
-      .map(({ text }, index) => (index === 0 && first.text.endsWith(',') ? `${text},` : text))
-      .join(' ')
-      .replace(/[ ,|/]+$/, '');
-  const value = repairLatinWords(joined(pieces.map((piece) => respell(piece, ADDRESS_WORDS))));
+  const start = Math.max(labelEnd, koreanAddressStart(respell(first, ADDRESS_WORDS).text) ?? 0);
+  const pieces = [slice(first, start), ...others];
+  const comma = first.text.endsWith(',') ? ',' : '';
+  const joined = ([opening, ...lines]: Piece[]): string =>
+    `${opening?.text}${comma} ${textOf(lines)}`.replace(/(?<=\d-) |[ ,|/]+$/g, '');
+  const value = joined(pieces.map(repaired));
   const parts = addressParts(value);
-  const unsure = !parts.includes('street') || parts.every((part) => part === 'street' || part === 'unit');
+  const local = parts.filter((part) => part === 'street' || part === 'unit');
+  const unsure = local.length === 0 || local.length === parts.length;
   return {
     address: { value, pieces, unsure, corrected: value !== joined(pieces) },
     before: slice(first, labelEnd, start),

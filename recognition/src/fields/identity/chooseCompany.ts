@@ -1,11 +1,10 @@
 import { withoutLegalForm } from '@inyeon/contract';
 import { type Clue, type Finding, rank, weigh } from '../evidence';
-import { closeness, distance, inReadingOrder, nearest, onOneRow, prominence } from '../layout/neighbours';
+import { closeness, distance, inReadingOrder, nearest, prominence } from '../layout/neighbours';
 import { hasHangul, type Piece, slice, weakestReading } from '../layout/pieces';
 import { soundsAlike } from '../spelling/soundsAlike';
-import { ENDORSEMENT, MESSENGER, NOTICE, SENTENCE } from '../vocabulary/decoys';
 import { INSTITUTION, LATIN_TRADE, TRADE } from '../vocabulary/organisations';
-import { hasLegalForm, type Phrase } from './phrase';
+import { hasLegalForm, isKindAlone, type Phrase } from './phrase';
 import type { Surroundings } from './surroundings';
 
 interface Candidate {
@@ -22,19 +21,16 @@ export interface ChosenCompany {
 }
 
 const LEAST_SCORE = -0.5;
-const SURE_SCORE = 4;
+const SURE_SCORE = 3;
 const SURE_LEAD = 1.5;
 
 const NAMES_A_TRADE = new RegExp(`.${TRADE}$|^${TRADE} |. ${LATIN_TRADE}$`, 'i');
-/** Says what kind of organisation it is, but not which. */
-const KIND_ALONE = new RegExp(
-  `^(?:(?:[가-힣]{2,4}사|치과|정형|성형|동물|한방|요양)? ?(?:${INSTITUTION} ?){1,2}|Co\\W+Ltd\\.?|${LATIN_TRADE})$`,
-  'i',
-);
 /** A logo's emblem, read as a character before the name. */
 const EMBLEM = /^(?:[^가-힣(] (?=[가-힣(])|[^A-Za-z(] (?=[A-Z(])|\S (?=주식회사|\(주\).)|[^\p{L}\p{N}(]+)/u;
 
-const isKindAlone = (text: string): boolean => KIND_ALONE.test(text) || withoutLegalForm(text) === '';
+const LEADING_KIND = new RegExp(`^(?:${INSTITUTION}|${TRADE}) `);
+
+const ownName = (text: string): string => withoutLegalForm(text).replace(LEADING_KIND, '');
 const withoutEmblem = (piece: Piece): Piece => slice(piece, EMBLEM.exec(piece.text)?.[0].length ?? 0);
 
 /** Each phrase, joined with a legal form or kind of business that is set apart from it (법무법인 above 한빛). */
@@ -44,7 +40,7 @@ function candidatesAmong(phrases: Phrase[]): Candidate[] {
   );
   const kinds = possible.filter(({ piece }) => isKindAlone(piece.text));
   const names = possible.filter((phrase) => !kinds.includes(phrase));
-  const bare = names.filter(({ piece }) => !hasLegalForm(piece.text) && !SENTENCE.test(piece.text));
+  const bare = names.filter(({ kind, piece }) => kind !== 'remark' && !hasLegalForm(piece.text));
   const ownerOf = ({ piece }: Phrase): Piece | undefined =>
     nearest(
       piece,
@@ -71,9 +67,8 @@ function cluesInWords({ text, kind }: Candidate): Clue[] {
     [kind === 'organisation', 3],
     [kind !== 'organisation' && NAMES_A_TRADE.test(text), 2],
     [kind === 'dept', /(?:센터|연구소|그룹|랩|group|lab|center)$/i.test(text) ? -0.5 : -4],
-    [SENTENCE.test(text), hasLegalForm(text) ? -1 : -4],
-    [ENDORSEMENT.test(text), -6],
-    [NOTICE.test(text) || MESSENGER.test(text) || /@|\d{3}/.test(text), -4],
+    [kind === 'remark', -3.5],
+    [/@|\d{4}/.test(text), -4],
     [withoutLegalForm(text).split(' ').length > 3, -1.5],
     [text.length < 3, -1],
   ];
@@ -82,22 +77,29 @@ function cluesInWords({ text, kind }: Candidate): Clue[] {
 function cluesOnCard(candidate: Candidate, all: Candidate[], card: Surroundings): Clue[] {
   const { text, kind } = candidate;
   const { piece } = candidate.phrases[0];
-  const name = withoutLegalForm(text);
+  const name = ownName(text);
   const others = all.filter((other) => other !== candidate);
-  const onItsRow = others.filter(
-    ({ phrases: [other] }) => other.piece.box.top === piece.box.top && onOneRow(piece, other.piece),
+  const sharesLineWithRemark = others.some(
+    ({ phrases: [other] }) => other.kind === 'remark' && other.piece.box.top === piece.box.top,
   );
+  const namesakes = others.filter(
+    (other) => ['organisation', 'other'].includes(other.kind) && soundsAlike(name, ownName(other.text)),
+  );
+  const isFuller = (other: Candidate): boolean =>
+    hasHangul(other.text) === hasHangul(text)
+      ? other.text.length > text.length + 1
+      : hasHangul(other.text) === card.isKorean;
   const isTranslation = (other: Candidate): boolean =>
     !hasHangul(other.text) && other.kind === 'organisation' && distance(piece, other.phrases[0].piece) < 0.5;
   return [
     [prominence(piece, card.ordinarySize), 2.5],
     [card.domainNames.some((domain) => soundsAlike(name, domain)), 2.5],
-    [others.some((other) => other.kind !== 'dept' && soundsAlike(name, withoutLegalForm(other.text))), 1],
+    // A logo gives way to the full name that it stands for, and lends it weight.
+    [namesakes.length > 0, namesakes.some(isFuller) ? -1 : 2],
     [hasHangul(text) && kind !== 'organisation' && others.some(isTranslation), 2],
     [card.isKorean && !hasHangul(text), kind === 'organisation' ? -4.5 : -2.5],
     [!card.isKorean && hasHangul(text), -2],
-    [onItsRow.filter((other) => other.kind === 'other').length > 1, -3],
-    [onItsRow.some((other) => ENDORSEMENT.test(other.text) || NOTICE.test(other.text)), -3],
+    [sharesLineWithRemark && !hasLegalForm(text), -2],
     [1 - weakestReading(candidate.pieces), -2],
   ];
 }
@@ -130,8 +132,7 @@ export function chooseCompany(
   const { text, pieces, phrases: used } = first.candidate;
   const rival = others.find(
     ({ candidate }) =>
-      hasHangul(candidate.text) >= hasHangul(text) &&
-      !soundsAlike(withoutLegalForm(candidate.text), withoutLegalForm(text)),
+      hasHangul(candidate.text) >= hasHangul(text) && !soundsAlike(ownName(candidate.text), ownName(text)),
   );
   const unsure = first.score < SURE_SCORE || first.score - (rival?.score ?? 0) < SURE_LEAD;
   return {

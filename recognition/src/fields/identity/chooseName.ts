@@ -1,10 +1,10 @@
 import { type Finding, rank, weigh } from '../evidence';
-import { closeness, prominence } from '../layout/neighbours';
+import { closeness, onOneRow, prominence } from '../layout/neighbours';
 import type { Piece } from '../layout/pieces';
 import { lettersExplainedBy, spellsName } from '../spelling/romanisedNames';
 import { soundsAlike } from '../spelling/soundsAlike';
 import { type NameCandidate, nameCandidates } from './nameCandidates';
-import { hasLegalForm } from './phrase';
+import { hasLegalForm, isKindAlone } from './phrase';
 import { phrasesOf } from './phrases';
 import { respellName } from './respellName';
 import type { Surroundings } from './surroundings';
@@ -16,7 +16,8 @@ export interface ChosenName {
   rest: Piece[];
 }
 
-const LEAST_SCORE = 3.2;
+/** Names in Latin letters are too various for a list, so they get less from their shape. */
+const LEAST_SCORE = { korean: 3.2, other: 1.5 };
 const SURE_SCORE = 5.5;
 const SURE_LEAD = 1.5;
 /** Comparing spellings is the dear part, so only this many candidates get that far. */
@@ -37,6 +38,7 @@ function byLayout(candidate: NameCandidate, titles: Map<Piece, Piece[]>, card: S
   return weigh([
     [candidate.shape, 1],
     [nearTitle, 2.5],
+    [others.length === 0 && elsewhere.some((title) => onOneRow(piece, title)), nearTitle],
     [prominence(piece, card.ordinarySize), 2],
     [hasLegalForm(line.text) && titlesIn(others).length === 0, -4],
     [card.isKorean !== (script === 'hangul'), script === 'hanja' ? -1 : -2],
@@ -65,6 +67,10 @@ function latinTwin(chosen: NameCandidate, all: NameCandidate[]): NameCandidate |
   );
 }
 
+/** In 김영수 세무사사무소 the name is the company's too, so it stays in its line. */
+const namesFirm = ({ others }: NameCandidate): boolean =>
+  others.length === 1 && others.every(({ text }) => isKindAlone(text));
+
 export function chooseName(lines: Piece[], card: Surroundings): ChosenName {
   const all = lines.flatMap(nameCandidates);
   const titles = new Map(lines.map((line) => [line, titlesIn([line])]));
@@ -73,7 +79,7 @@ export function chooseName(lines: Piece[], card: Surroundings): ChosenName {
     shortlist,
     ({ candidate, score }) => score + bySpelling(candidate, all, card),
   );
-  if (!first || first.score < LEAST_SCORE) return { rest: lines };
+  if (!first || first.score < LEAST_SCORE[card.isKorean ? 'korean' : 'other']) return { rest: lines };
 
   const chosen = first.candidate.candidate;
   const twin = latinTwin(chosen, all);
@@ -82,8 +88,9 @@ export function chooseName(lines: Piece[], card: Surroundings): ChosenName {
   );
   const isClear = first.score >= SURE_SCORE && first.score - (rival?.score ?? 0) >= SURE_LEAD;
   const spelt = respellName(chosen, twin?.name, card.mailbox);
+  const taken = [chosen, twin].filter((candidate) => candidate && !namesFirm(candidate));
   const rest = lines
-    .flatMap((line) => [chosen, twin].find((taken) => taken?.line === line)?.others ?? line)
+    .flatMap((line) => taken.find((candidate) => candidate?.line === line)?.others ?? line)
     .filter(({ text }) => text !== twin?.name);
   return { name: { ...spelt, unsure: spelt.unsure || !isClear }, latinName: twin?.name, rest };
 }

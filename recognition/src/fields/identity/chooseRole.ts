@@ -1,7 +1,6 @@
 import { best, type Finding, weigh } from '../evidence';
-import { closeness, distance, inReadingOrder, onOneRow } from '../layout/neighbours';
+import { closeness, continuations, distance, inReadingOrder, onOneRow } from '../layout/neighbours';
 import { hasHangul, type Piece } from '../layout/pieces';
-import { ENDORSEMENT, NOTICE, SENTENCE } from '../vocabulary/decoys';
 import { LATIN_LINE_OF_WORK, LINE_OF_WORK, LOOSE_KOREAN_UNIT } from '../vocabulary/departments';
 import { hasLegalForm, type Phrase } from './phrase';
 
@@ -12,11 +11,12 @@ const LIKE_A_DEPT = new RegExp(
   `..${LOOSE_KOREAN_UNIT}$|${LINE_OF_WORK}(?: ?담당| ?총괄)?$|\\b${LATIN_LINE_OF_WORK}$`,
   'i',
 );
+const HELP_DESK = /^(?:고객|고객상담|콜|상담|A\/?S) ?센터$/;
+const UNFINISHED = / (?:of|at|for|and|&)$/;
 
-const isRemark = (text: string): boolean =>
-  ENDORSEMENT.test(text) || NOTICE.test(text) || SENTENCE.test(text);
 const nearAny = (piece: Piece, anchors: Piece[]): number =>
   Math.max(0, ...anchors.map((anchor) => closeness(piece, anchor)));
+const standsBeside = (a: Piece, b: Piece): boolean => a !== b && onOneRow(a, b) && distance(a, b) < 0.7;
 
 /** The chosen phrase with those that continue it, in the same script. */
 function withNeighbours(
@@ -34,39 +34,63 @@ function withNeighbours(
   return group.sort(inReadingOrder);
 }
 
-/** `person` is where the name is printed, if it was found. */
-export function chooseTitle(phrases: Phrase[], person: Piece[], isKorean: boolean): Finding | undefined {
+/** `name` is where the name is printed, if it was found. */
+export function chooseTitle(phrases: Phrase[], name: Piece[], isKorean: boolean): Finding | undefined {
   const asTitle = ({ kind, piece }: Phrase): number =>
     weigh([
       [kind === 'title', 4],
       [kind === 'credential', 1.5],
-      [kind === 'other' && LIKE_A_TITLE.test(piece.text) && !isRemark(piece.text), 0.8],
-      [nearAny(piece, person), 2.5],
-      [person.some((name) => onOneRow(name, piece)), 0.2],
+      [kind === 'other' && LIKE_A_TITLE.test(piece.text), 0.8],
+      [kind === 'title' && name.some((printed) => onOneRow(printed, piece)), 0.6],
+      [nearAny(piece, name), 2.5],
       [hasHangul(piece.text) === isKorean, 1.2],
     ]);
   const chosen = best(phrases, asTitle, 4);
   if (!chosen) return undefined;
 
-  const titles = phrases.filter(({ kind }) => kind === 'title');
-  const pieces = withNeighbours(chosen, titles, (a, b) => onOneRow(a, b) && distance(a, b) < 0.6);
-  const unsure = chosen.kind !== 'title' || nearAny(chosen.piece, person) === 0;
+  const unsure = chosen.kind !== 'title' || nearAny(chosen.piece, name) === 0;
+  const [ending] = UNFINISHED.test(chosen.piece.text)
+    ? continuations(
+        chosen.piece,
+        phrases.map(({ piece }) => piece),
+      )
+    : [];
+  if (ending) return { value: `${chosen.piece.text} ${ending.text}`, pieces: [chosen.piece, ending], unsure };
+  const pieces = withNeighbours(
+    chosen,
+    phrases.filter(({ kind }) => kind === 'title'),
+    standsBeside,
+  );
   return { value: pieces.map(({ text }) => text).join(' / '), pieces, unsure };
 }
 
-/** `person` is where the name and the title are printed. */
-export function chooseDept(phrases: Phrase[], person: Piece[], isKorean: boolean): Finding | undefined {
-  const looksLikeOne = ({ kind, piece: { text } }: Phrase): boolean =>
-    kind === 'dept'
-      ? !/^(?:고객|콜|상담|A\/?S) ?센터$/.test(text)
-      : kind !== 'title' && LIKE_A_DEPT.test(text) && !isRemark(text) && !hasLegalForm(text);
-  const possible = phrases.filter(looksLikeOne);
+/** `name` and `title` are where those are printed. */
+export function chooseDept(
+  phrases: Phrase[],
+  name: Piece[],
+  title: Piece[],
+  isKorean: boolean,
+): Finding | undefined {
+  const person = [...name, ...title];
+  const isBeside = (piece: Piece, wanted: Phrase['kind']): boolean =>
+    phrases.some((other) => other.kind === wanted && standsBeside(piece, other.piece));
+  const mayBeOne = ({ kind, piece }: Phrase): boolean => {
+    // Between another organisation and another title, it belongs to a post held elsewhere.
+    if (kind === 'dept')
+      return !HELP_DESK.test(piece.text) && !(isBeside(piece, 'organisation') && isBeside(piece, 'title'));
+    if (kind === 'organisation') return LIKE_A_DEPT.test(piece.text) && !hasLegalForm(piece.text);
+    const sharesLineWithTitle =
+      /[가-힣]{3}|[a-z]{4}/.test(piece.text) && title.some(({ box }) => box.top === piece.box.top);
+    return kind === 'other' && (LIKE_A_DEPT.test(piece.text) || sharesLineWithTitle);
+  };
   const asDept = ({ kind, piece }: Phrase): number =>
     weigh([
       [kind === 'dept', 3],
       [nearAny(piece, person), 2.5],
+      [person.some((printed) => standsBeside(printed, piece)), 1],
       [hasHangul(piece.text) === isKorean, 1.2],
     ]);
+  const possible = phrases.filter(mayBeOne);
   const chosen = best(possible, asDept, 3.4);
   if (!chosen) return undefined;
 

@@ -1,11 +1,11 @@
 import { lettersAndDigits } from '@inyeon/contract';
 import type { Finding } from '../evidence';
-import type { Piece } from '../layout/pieces';
-import { repairLatinWords } from '../spelling/latinWords';
+import { type Piece, replaceIn } from '../layout/pieces';
+import { dictionaryOf, repairLatinWords } from '../spelling/latinWords';
 import { respell } from '../spelling/syllables';
-import { LINE_OF_WORK_WORDS } from '../vocabulary/departments';
-import { INSTITUTION_WORDS } from '../vocabulary/organisations';
-import { OCCUPATION_WORDS, RANK_WORDS } from '../vocabulary/titles';
+import { LATIN_LINE_OF_WORK, LATIN_UNIT, LINE_OF_WORK_WORDS } from '../vocabulary/departments';
+import { INSTITUTION_WORDS, LATIN_INSTITUTION, LATIN_TRADE } from '../vocabulary/organisations';
+import { LATIN_TITLE, LATIN_TITLE_MODIFIER, OCCUPATION_WORDS, RANK_WORDS } from '../vocabulary/titles';
 import { words } from '../vocabulary/words';
 import { chooseCompany } from './chooseCompany';
 import { chooseName } from './chooseName';
@@ -24,16 +24,23 @@ const KNOWN_WORDS = words(
   `${RANK_WORDS} ${OCCUPATION_WORDS} ${INSTITUTION_WORDS} ${LINE_OF_WORK_WORDS} 주식회사 법무법인`,
 ).filter((word) => word.length > 2);
 
-function repaired(line: Piece): Piece {
-  return {
-    ...line,
-    text: repairLatinWords(respell(line, KNOWN_WORDS).text).replace(/[([{][주추쥬][)\]}]/, '(주)'),
-  };
+const LATIN_WORDS = dictionaryOf(
+  [LATIN_TITLE, LATIN_TITLE_MODIFIER, LATIN_UNIT, LATIN_LINE_OF_WORK, LATIN_INSTITUTION, LATIN_TRADE].join(),
+);
+/** ㈜ is so small that a bracket or the syllable itself is often misread. */
+const MISREAD_JU = /[([{][주추쥬수][)\]}]|^[주쥐]\)|^\(주(?![식소차말문)])|\(주$/g;
+
+function repairAll(lines: Piece[]): Piece[] {
+  // Capitals tell I from L, so a wordmark settles the same word in lower case.
+  const capitals = dictionaryOf(lines.flatMap(({ text }) => text.match(/\b[A-Z]+\b/g) ?? []).join());
+  return lines.map((line) =>
+    replaceIn(repairLatinWords(respell(line, KNOWN_WORDS), LATIN_WORDS, capitals), MISREAD_JU, () => '(주)'),
+  );
 }
 
 /** Who the card is for: the name first, as it anchors the rest, then company, title and department. */
 export function findIdentity(asRead: Piece[], card: Surroundings): Identity {
-  const { name, latinName, rest: lines } = chooseName(asRead.map(repaired), card);
+  const { name, latinName, rest: lines } = chooseName(repairAll(asRead), card);
   const person = name?.pieces ?? [];
   const parsed = lines.map((line) => ({ line, phrases: phrasesOf(line) }));
   const { company, rest } = chooseCompany(

@@ -4,7 +4,14 @@ import { SENTENCE } from '../vocabulary/decoys';
 import { HEADED_UNIT, KOREAN_UNIT, LINE_OF_WORK, LOOSE_KOREAN_UNIT } from '../vocabulary/departments';
 import { INSTITUTION, TRADE } from '../vocabulary/organisations';
 import { DISTRICT_WORDS, PROVINCE } from '../vocabulary/places';
-import { KOREAN_CREDENTIAL, OCCUPATION, RANK, TITLE_INITIALS, TITLE_MODIFIER } from '../vocabulary/titles';
+import {
+  KOREAN_CREDENTIAL,
+  OCCUPATION,
+  PROFESSION,
+  RANK,
+  TITLE_INITIALS,
+  TITLE_MODIFIER,
+} from '../vocabulary/titles';
 import { anyOf } from '../vocabulary/words';
 import { hasLegalForm, type Phrase } from './phrase';
 
@@ -14,10 +21,15 @@ const IS_RANK = new RegExp(`^${RANK}$`);
 const HEAD_OF_UNIT = new RegExp(`(?<=\\S{2})${HEADED_UNIT}장$`);
 const IS_CREDENTIAL = new RegExp(`${KOREAN_CREDENTIAL}$`);
 const IS_DEPT = new RegExp(
-  `.${KOREAN_UNIT}$|^연구소$|${LINE_OF_WORK}[가-힣]{0,2} ?\\d* ?${LOOSE_KOREAN_UNIT}$`,
+  `.${KOREAN_UNIT}(?<!아파트|카센터|이삿짐센터)$|^연구소$|${LINE_OF_WORK}[가-힣]{0,2} ?\\d* ?${LOOSE_KOREAN_UNIT}$`,
 );
 const LOCAL_GOVERNMENT = `^(?:${PROVINCE}(?<=..[시도])|(?:${PROVINCE} ?)?${anyOf(DISTRICT_WORDS)})`;
-const IS_INSTITUTION = new RegExp(`(?:.${INSTITUTION}|${LOCAL_GOVERNMENT})(?<!대학원)$`);
+const IS_INSTITUTION = new RegExp(
+  `(?:.${INSTITUTION}|${LOCAL_GOVERNMENT})(?<!대학원)$|^[가-힣]{2,5}사무소 ?[가-힣]{2}`,
+);
+const IS_PRACTICE = new RegExp(
+  `^(?!(?:${TITLE_MODIFIER} ?)*${PROFESSION}$|${RANK})\\S{2,8}(?<!${KOREAN_UNIT}|${INSTITUTION}) ?${PROFESSION}$|^${PROFESSION}.*사무소$`,
+);
 const IS_FIRM = new RegExp(`..${TRADE}(?<!${LINE_OF_WORK})$`);
 
 const isOrganisation = (text: string): boolean =>
@@ -83,7 +95,9 @@ function startingWithTitle(piece: Piece): Phrase[] | undefined {
   if (!cut) return undefined;
   const following = koreanPhrases(cut.tail);
   // 책임 시공 and 대표 메뉴 begin with a title's word and are none.
-  return following[0]?.kind === 'other' ? undefined : [{ kind: 'title', piece: cut.head }, ...following];
+  return following[0]?.kind === 'other' && cut.tail.text.length > 1
+    ? undefined
+    : [{ kind: 'title', piece: cut.head }, ...following];
 }
 
 const LONGEST_PHRASE = 40;
@@ -93,6 +107,7 @@ export function koreanPhrases(piece: Piece): Phrase[] {
   const { text } = piece;
   if (text.length > LONGEST_PHRASE || (SENTENCE.test(text) && !hasLegalForm(text)))
     return [{ kind: 'other', piece }];
+  if (IS_PRACTICE.test(text)) return [{ kind: 'organisation', piece }];
   return (
     fusedTitle(piece) ??
     endingInTitle(piece) ??

@@ -1,5 +1,4 @@
 import { hasWords, type Piece, slice } from '../layout/pieces';
-import { ENDORSEMENT } from '../vocabulary/decoys';
 import { LATIN_UNIT } from '../vocabulary/departments';
 import { LATIN_INSTITUTION } from '../vocabulary/organisations';
 import { LATIN_CREDENTIAL, LATIN_TITLE, TITLE_INITIALS } from '../vocabulary/titles';
@@ -11,7 +10,7 @@ const IS_CREDENTIAL = new RegExp(`^${LATIN_CREDENTIAL}\\.?$`, 'i');
 const IS_DEPT = new RegExp(`. ${LATIN_UNIT}\\.?(?: ?\\d)?$|^(?:${LATIN_UNIT}|school|college)\\.? of `, 'i');
 const IS_INSTITUTION = new RegExp(`\\b${LATIN_INSTITUTION}\\b`, 'i');
 const BOAST =
-  /\b(?:your|our|we|the|best|trusted|no\.? ?1)\b|\b(?:global|world) (?:leader|partner)\b|head office/i;
+  /\b(?:your|our|we|best|trusted|no\.? ?1)\b|\b(?:global|world) (?:leader|partner)\b|^the |head office/i;
 const TITLE_THEN_DEPT = new RegExp(
   `^.*\\b${LATIN_TITLE}\\.? (?!of |for |in |&)(?=\\S+.* ${LATIN_UNIT}\\.?$)`,
   'i',
@@ -23,7 +22,7 @@ function kindOf(printed: string): Phrase['kind'] {
   const text = printed.replace(/(?<=[a-z]{2})(?=[A-Z][a-z])/g, ' ');
   if (hasLegalForm(printed)) return 'organisation';
   if (IS_CREDENTIAL.test(text)) return 'credential';
-  if (BOAST.test(text) || (ENDORSEMENT.test(text) && !/accountant|planner/i.test(text))) return 'other';
+  if (BOAST.test(text) && !IS_INSTITUTION.test(text)) return 'other';
   if (TITLE_WORD.test(text) || INITIALS.test(text)) return 'title';
   if (IS_DEPT.test(text)) return 'dept';
   return IS_INSTITUTION.test(text) ? 'organisation' : 'other';

@@ -39,8 +39,8 @@ const SCRIPTS = [
   { script: 'hanja', token: /\p{sc=Han}/gu, joint: /^ ?$/, lengths: [2, 5], asName: (): number => 1 },
   {
     script: 'latin',
-    token: /\p{sc=Latin}[\p{sc=Latin}'’-]*\.?/gu,
-    joint: /^,? ?$/,
+    token: /\p{sc=Latin}(?:[\p{sc=Latin}'’-]|\.-)*\.?/gu,
+    joint: /^[,)]? ?\(?$/,
     lengths: [2, 5],
     asName: (name: string): number => (/^\p{Lu}/u.test(name) ? asLatinName(name) : asLatinName(name) - 2),
   },
@@ -52,17 +52,19 @@ function costOfCut(name: string, neighbour: Phrase | undefined, joint: string): 
   const { kind, piece } = neighbour;
   if (kind === 'title' || kind === 'credential') return 0;
   if (hasHangul(name) !== hasHangul(piece.text) && !/^\d/.test(piece.text)) return joint ? 0 : 1;
-  if (/[|/·:(]/.test(joint)) return kind === 'other' ? 1 : 0;
-  const costs = { dept: 0.5, organisation: 1.5, other: 2.5 };
+  if (/[|/·:(]/.test(joint)) return kind === 'other' || kind === 'remark' ? 1 : 0;
+  const costs = { dept: 0.5, organisation: 1.5, other: 2.5, remark: 2.5 };
   return costs[kind] + (joint ? 0 : 3);
 }
 
 /** Below this, no other evidence could make the letters a name. */
 const HOPELESS = -2;
+const LONGEST_LINE = 60;
 
 /** Every stretch of a line that could be a person's name. */
 export function nameCandidates(line: Piece): NameCandidate[] {
   const { text } = line;
+  if (text.length > LONGEST_LINE) return [];
   return SCRIPTS.flatMap(({ script, token, joint, lengths, asName }) =>
     runsOf(text, token, joint, lengths).flatMap(({ start, end }) => {
       const printed = text.slice(start, end);
@@ -70,7 +72,10 @@ export function nameCandidates(line: Piece): NameCandidate[] {
       const [before = ''] = /[^\p{L}\p{N}]*$/u.exec(text.slice(0, start)) ?? [];
       const [after = ''] = /^[^\p{L}\p{N}]*/u.exec(text.slice(end)) ?? [];
       const isJoined = (start > 0 && !before) || (end < text.length && !after);
-      const ownShape = asName(name) - (/[가-힣]{2} /.test(printed) ? 1 : 0);
+      const ownShape =
+        asName(name) -
+        Number(/[가-힣]{2} /.test(printed)) -
+        5 * Number(printed.includes('(') !== printed.includes(')'));
       if (ownShape < (isJoined ? 2 : HOPELESS)) return [];
 
       const shape =

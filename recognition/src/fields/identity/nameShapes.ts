@@ -15,7 +15,14 @@ import {
 } from '../vocabulary/names';
 import { INSTITUTION, LATIN_INSTITUTION, LATIN_TRADE, TRADE } from '../vocabulary/organisations';
 import { DISTRICT_WORDS, PROVINCE } from '../vocabulary/places';
-import { LATIN_TITLE, OCCUPATION, RANK, TITLE_INITIALS, TITLE_MODIFIER } from '../vocabulary/titles';
+import {
+  LATIN_TITLE,
+  LATIN_TITLE_MODIFIER,
+  OCCUPATION,
+  RANK,
+  TITLE_INITIALS,
+  TITLE_MODIFIER,
+} from '../vocabulary/titles';
 import { anyOf } from '../vocabulary/words';
 import { hasLegalForm } from './phrase';
 
@@ -24,7 +31,7 @@ const KNOWN_WORD = new RegExp(
 );
 const BUSINESS_ENDING = new RegExp(`(?:${INSTITUTION}|${TRADE}|${KOREAN_UNIT}|..${RANK})$`);
 const BUSINESS_WORD = new RegExp(
-  `\\b(?:${[LATIN_TITLE, LATIN_UNIT, LATIN_LINE_OF_WORK, LATIN_INSTITUTION, LATIN_TRADE].join('|')}|senior|general|vice|the|and|of)\\b`,
+  `\\b(?:${[LATIN_TITLE, LATIN_TITLE_MODIFIER, LATIN_UNIT, LATIN_LINE_OF_WORK, LATIN_INSTITUTION, LATIN_TRADE].join('|')}|the|and|of)\\b`,
   'i',
 );
 const INITIALS_OF_TITLE = new RegExp(`\\b${TITLE_INITIALS}\\b`);

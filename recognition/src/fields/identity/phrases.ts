@@ -1,4 +1,5 @@
-import { hasHangul, type Piece, slice, splitAt } from '../layout/pieces';
+import { type Piece, slice, splitAt } from '../layout/pieces';
+import { ENDORSEMENT, MESSENGER, NOTICE, SENTENCE } from '../vocabulary/decoys';
 import { koreanPhrases } from './koreanPhrases';
 import { latinPhrases } from './latinPhrases';
 import type { Phrase } from './phrase';
@@ -10,6 +11,7 @@ const SEPARATOR = new RegExp(
     '(?<=[가-힣] )[Il](?= )|(?<=[가-힣] [Il]) ',
     ',(?! ?(?:[Ll][Tt][Dd]|[Il][Nn][Cc]|LL[CP]|C[Oo]\\b))',
     '\\((?=[^)]{3,}|[^)유]{2}\\))|(?<=\\([^)]{3,}|\\([^)유]{2})\\)',
+    '(?<=[가-힣]) ?(?=[一-鿿]{2})|(?<=[가-힣]{2})\\.(?=[가-힣]{2})',
     // A translation follows on the same line, where an abbreviation (AI 연구팀) would be part of the phrase.
     '(?<=[가-힣]{2}(?<!회사|법인)) (?=[A-Z][A-Za-z.,&-]* ?[A-Za-z .,&-]{3,}$)',
   ].join('|'),
@@ -28,8 +30,27 @@ export function chunksOf(line: Piece): Piece[] {
   return splitAt(line, cuts).map((chunk) => (/^\([^)]*$/.test(chunk.text) ? slice(chunk, 1) : chunk));
 }
 
+const asRemark = ({ piece }: Phrase): Phrase => ({ kind: 'remark', piece });
+
+function isRemark({ kind, piece: { text } }: Phrase): boolean {
+  if (kind === 'other')
+    return [SENTENCE, NOTICE, MESSENGER, ENDORSEMENT].some((pattern) => pattern.test(text));
+  return kind !== 'dept' && ENDORSEMENT.test(text) && !/accountant|planner/i.test(text);
+}
+
 export function phrasesOf(line: Piece): Phrase[] {
-  return chunksOf(line).flatMap((chunk) =>
-    hasHangul(chunk.text) ? koreanPhrases(chunk) : latinPhrases(chunk),
+  const chunks = chunksOf(line);
+  const phrases = chunks
+    .flatMap((chunk) => (/[가-힣\p{sc=Han}]/u.test(chunk.text) ? koreanPhrases(chunk) : latinPhrases(chunk)))
+    .map((phrase) => (isRemark(phrase) ? asRemark(phrase) : phrase));
+  // In 민사 · 형사 · 가사, the one word that could be a title is none.
+  const wares = phrases.filter(
+    ({ kind, piece }) => (kind === 'other' || kind === 'remark') && /[가-힣]{2}|[a-z]{3}/i.test(piece.text),
   );
+  const isList = chunks.length > 2 && wares.length > phrases.length / 2;
+  return isList
+    ? phrases.map((phrase) =>
+        phrase.kind === 'other' || phrase.piece.text.length < 3 ? asRemark(phrase) : phrase,
+      )
+    : phrases;
 }

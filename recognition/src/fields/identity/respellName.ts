@@ -1,9 +1,10 @@
 import type { Finding } from '../evidence';
-import { lettersExplainedBy, spellsName } from '../spelling/romanisedNames';
-import { differByOneLetter } from '../spelling/syllables';
+import { latinLetters, lettersExplainedBy, spellsName } from '../spelling/romanisedNames';
+import { differByOneLetter, jamoOf } from '../spelling/syllables';
 import {
   COMMON_GIVEN_SYLLABLES,
   COMMON_SURNAMES,
+  LATIN_GIVEN_NAMES,
   OTHER_GIVEN_SYLLABLES,
   OTHER_SURNAMES,
   RARE_SURNAMES,
@@ -13,21 +14,49 @@ import { asKoreanName } from './nameShapes';
 
 const SURNAMES = COMMON_SURNAMES + OTHER_SURNAMES;
 const GIVEN_SYLLABLES = COMMON_GIVEN_SYLLABLES + OTHER_GIVEN_SYLLABLES;
-/** A name that scores less holds a syllable that names seldom have. */
-const USUAL_NAME = 2.6;
-/** A mailbox has to spell about this much more of a name to overrule its print. */
-const CONVINCING_LETTERS = 4;
-const BEYOND_DOUBT = 0.995;
+/** A name that scores less is short, or holds a syllable that names seldom have. */
+const USUAL_NAME = 3.6;
+/** A mailbox has to spell about this much of a name to confirm it, or this much more to overrule it. */
+const CONVINCING_LETTERS = 5;
+const BEYOND_DOUBT = 0.99;
 
-/** The usual names that differ from this one by one letter of a syllable that may have been misread. */
+/** Vowels are romanised too freely to overrule clear print; consonants are not. */
+function mayHaveBeen(meant: string, read: string, confidence: number): boolean {
+  if (!differByOneLetter(read, meant)) return false;
+  const initials = [jamoOf(read)?.[0], jamoOf(meant)?.[0]];
+  return confidence < BEYOND_DOUBT || (initials[0] !== initials[1] && !initials.includes('ㅇ'));
+}
+
+/** The usual names that differ from this one by one letter. */
 function namesLike({ name, piece }: NameCandidate): string[] {
   const confidences = piece.confidences.filter((_, index) => piece.text[index] !== ' ');
   return [...name].flatMap((read, index) =>
-    (confidences[index] ?? 0) >= BEYOND_DOUBT
-      ? []
-      : [...(index === 0 ? SURNAMES : GIVEN_SYLLABLES)]
-          .filter((syllable) => differByOneLetter(read, syllable))
-          .map((syllable) => name.slice(0, index) + syllable + name.slice(index + 1)),
+    [...(index === 0 ? SURNAMES : GIVEN_SYLLABLES)]
+      .filter((syllable) => mayHaveBeen(syllable, read, confidences[index] ?? 0))
+      .map((syllable) => name.slice(0, index) + syllable + name.slice(index + 1)),
+  );
+}
+
+function meantName(
+  candidate: NameCandidate,
+  latinName: string | undefined,
+  mailbox: string,
+): string | undefined {
+  const { name } = candidate;
+  const similar = namesLike(candidate);
+  // A syllable that stands far from the others can be missed altogether.
+  const longer =
+    name.length === 2
+      ? [...[...GIVEN_SYLLABLES].map((last) => name + last), ...[...SURNAMES].map((first) => first + name)]
+      : [];
+  const convincing = Math.max(lettersExplainedBy(name)(mailbox), 1) + CONVINCING_LETTERS;
+  const hasSurname = name.length > 3 || (SURNAMES + RARE_SURNAMES).includes(name.charAt(0));
+  return (
+    (latinName && [...similar, ...longer].find((other) => spellsName(latinName, other))) ||
+    similar.find(
+      (other) => mailbox.length >= convincing && lettersExplainedBy(other)(mailbox) >= convincing,
+    ) ||
+    similar.find((other) => !hasSurname && name.length === 3 && COMMON_SURNAMES.includes(other.charAt(0)))
   );
 }
 
@@ -40,17 +69,10 @@ export function respellName(
   const { name, script, piece } = candidate;
   const asRead = { value: name, pieces: [piece], unsure: script === 'hanja' };
   if (script !== 'hangul') return asRead;
-  if (latinName && spellsName(latinName, name)) return { ...asRead, confirmed: true };
+  if (spellsName(latinName ?? '', name) || spellsName(mailbox, name)) return { ...asRead, confirmed: true };
 
-  const explained = lettersExplainedBy(name)(mailbox);
-  const similar = namesLike(candidate);
-  const hasSurname = name.length > 3 || (SURNAMES + RARE_SURNAMES).includes(name.charAt(0));
-  const meant =
-    similar.find((other) => latinName && spellsName(latinName, other)) ??
-    similar.find(
-      (other) => mailbox && lettersExplainedBy(other)(mailbox) >= Math.max(explained, 2) + CONVINCING_LETTERS,
-    ) ??
-    similar.find((other) => !hasSurname && COMMON_SURNAMES.includes(other.charAt(0)));
+  const meant = meantName(candidate, latinName, mailbox);
   if (meant) return { ...asRead, value: meant, corrected: true, unsure: true };
-  return { ...asRead, unsure: name.length < 4 && asKoreanName(name) < USUAL_NAME };
+  const contradicted = latinName?.split(' ').every((word) => !LATIN_GIVEN_NAMES.has(latinLetters(word)));
+  return { ...asRead, unsure: contradicted === true || asKoreanName(name) < USUAL_NAME };
 }

@@ -1,4 +1,4 @@
-import { median } from '../../statistics';
+import { clamp, median } from '../../statistics';
 import { best } from '../evidence';
 import { bottomOf, type Box, type Piece, rightOf } from './pieces';
 
@@ -18,7 +18,7 @@ export function distance(a: Piece, b: Piece): number {
 
 /** 1 for pieces that belong together, falling to 0 as they stand apart. */
 export function closeness(a: Piece, b: Piece): number {
-  return Math.min(1, Math.max(0, (3 - distance(a, b)) / 2.5));
+  return clamp((3 - distance(a, b)) / 2.5, 0, 1);
 }
 
 export function inReadingOrder(a: Piece, b: Piece): number {
@@ -42,7 +42,11 @@ export function leftNeighbour(piece: Piece, others: Piece[]): Piece | undefined 
 export function continuations(piece: Piece, others: Piece[]): Piece[] {
   const later = others.filter((other) => inReadingOrder(piece, other) < 0).sort(inReadingOrder);
   const beside = later.find((other) => onOneRow(piece, other) && distance(piece, other) < 1);
-  const beneath = later.filter((other) => !onOneRow(piece, other) && distance(piece, other) < 0.9);
+  const lower = later.filter((other) => !onOneRow(piece, other) && distance(piece, other) < 1);
+  const first = lower.find((other) => gapAcross(piece.box, other.box) === 0);
+  const beneath = lower.filter(
+    (other) => !first || other.box.top < middleOf(first.box) || first.box.height > piece.box.height * 1.4,
+  );
   return beside ? [beside, ...beneath] : beneath;
 }
 
@@ -59,5 +63,5 @@ export function printSize({ text, centres, box }: Piece): number {
 
 /** From -1 for half the size of the card's ordinary print to 1 for twice it. */
 export function prominence(piece: Piece, ordinarySize: number): number {
-  return Math.min(1, Math.max(-1, Math.log2(printSize(piece) / ordinarySize) || 0));
+  return clamp(Math.log2(printSize(piece) / ordinarySize) || 0, -1, 1);
 }

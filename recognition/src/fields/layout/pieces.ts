@@ -1,4 +1,5 @@
 import type { Region } from '@inyeon/contract';
+import { clamp } from '../../statistics';
 import type { CardText, TextLine } from '../../types';
 import type { Search } from '../evidence';
 
@@ -57,6 +58,20 @@ export function mapCharacters(piece: Piece, replace: (character: string, index: 
   };
 }
 
+/** Like `replace` on its text. New characters take the places of the old ones, and then that of the last. */
+export function replaceIn(piece: Piece, pattern: RegExp, replace: (match: string) => string): Piece {
+  const changes = new Map<number, string>();
+  for (const { 0: old, index } of piece.text.matchAll(pattern)) {
+    const text = replace(old);
+    for (let at = 0; at < old.length && text !== old; at++) {
+      changes.set(index + at, text.slice(at, at === old.length - 1 ? undefined : at + 1));
+    }
+  }
+  return changes.size > 0
+    ? mapCharacters(piece, (character, index) => changes.get(index) ?? character)
+    : piece;
+}
+
 export interface Match<Found> {
   found: Found;
   /** The stretch that is used up, with its label. */
@@ -90,8 +105,7 @@ export function weakestReading(pieces: Piece[]): number {
 }
 
 export function regionOf(pieces: Piece[], card: Pick<CardText, 'width' | 'height'>): Region {
-  const share = (pixels: number, whole: number): number =>
-    Number(Math.min(1, Math.max(0, pixels / whole)).toFixed(4));
+  const share = (pixels: number, whole: number): number => Number(clamp(pixels / whole, 0, 1).toFixed(4));
   const boxes = pieces.map((piece) => piece.box);
   const left = share(Math.min(...boxes.map((box) => box.left)), card.width);
   const right = share(Math.max(...boxes.map(rightOf)), card.width);

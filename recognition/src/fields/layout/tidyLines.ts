@@ -3,7 +3,7 @@ import { inReadingOrder } from './neighbours';
 import { hasWords, mapCharacters, type Piece } from './pieces';
 
 const LETTER_SPACED =
-  /(?<![가-힣\d])[가-힣](?: [가-힣])+(?![가-힣])|(?<![A-Za-z\d&.'-])[A-Za-z](?: [A-Za-z]){2,}(?![A-Za-z])/g;
+  /(?<![가-힣\d])[가-힣](?: [가-힣])+(?![가-힣])|(?<![一-鿿])[一-鿿](?: [一-鿿])+(?![一-鿿])|(?<![A-Za-z\d&.'-])[A-Za-z](?: [A-Za-z]){2,}(?![A-Za-z])/g;
 
 function withPlainCharacters(line: Piece): Piece {
   const replaced = mapCharacters(line, (character) => plain(character) || ' ');

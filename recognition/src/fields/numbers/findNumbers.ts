@@ -21,8 +21,16 @@ interface Dialling {
   areaCode: string | undefined;
 }
 
+interface Setting {
+  isLabelled: boolean;
+  /** Nothing but an icon comes before it on its line. */
+  standsAlone: boolean;
+}
+
 type Reading = Pick<PrintedNumber, 'value' | 'kind' | 'unsure'> & { length: number };
 
+/** Some countries' shortest numbers would make one of every postcode. */
+const FEWEST_DIGITS = 8;
 const NUMBER_START = /(?<!\d|\d\d[-.]|\+)\(?(?:\+ ?\(?)?\d/g;
 const LOCAL_NUMBER = /^[2-9]\d{2,3}[ .-]{1,3}\d{4}(?![\d-])/;
 const SHAPED_LIKE_A_NUMBER =
@@ -36,6 +44,7 @@ function readValid(text: string, country: CountryCode, added = 0): Reading | und
   const phone = parsePhone(text, country);
   if (!phone || !text.endsWith(phone.rest)) return undefined;
   const printed = text.slice(0, text.length - phone.rest.length).replace(/\D+$/, '');
+  if (printed.replace(/\D/g, '').length < FEWEST_DIGITS) return undefined;
   return { value: phone.e164, kind: phone.kind, unsure: added !== 0, length: printed.length - added };
 }
 
@@ -50,10 +59,14 @@ function readAsPrinted(text: string, isLabelled: boolean): Reading | undefined {
   };
 }
 
-function read(text: string, isLabelled: boolean, { country, areaCode }: Dialling): Reading | undefined {
+function read(
+  text: string,
+  { isLabelled, standsAlone }: Setting,
+  { country, areaCode }: Dialling,
+): Reading | undefined {
   const valid = readValid(text, country);
   if (valid) return valid;
-  if (areaCode && isLabelled && LOCAL_NUMBER.test(text)) {
+  if (areaCode && (isLabelled || standsAlone) && LOCAL_NUMBER.test(text)) {
     return readValid(`${areaCode}-${text}`, country, areaCode.length + 1);
   }
   // An icon or a plus sign may have been read as one more digit.
@@ -66,11 +79,8 @@ function firstNumber(piece: Piece, dialling: Dialling): Match<PrintedNumber> | u
   for (const { index } of text.matchAll(NUMBER_START)) {
     const before = labelsBefore(piece.text.slice(0, index));
     // A single letter before a number may as well belong to an address.
-    const reading = read(
-      text.slice(index),
-      before.length > 2 || (before.length > 0 && before.length === index),
-      dialling,
-    );
+    const isLabelled = before.length > 2 || (before.length > 0 && before.length === index);
+    const reading = read(text.slice(index), { isLabelled, standsAlone: index <= 2 }, dialling);
     if (!reading || BEFORE_OTHER_NUMBER.test(text.slice(0, index))) continue;
 
     const { length, ...number } = reading;

@@ -1,9 +1,10 @@
 import { distance } from 'fastest-levenshtein';
 import { best, type Finding, weigh } from '../evidence';
 import { type Piece, weakestReading } from '../layout/pieces';
+import { outlineOf } from '../spelling/latinWords';
 import { lettersExplainedBy } from '../spelling/romanisedNames';
-import { PUBLIC_MAIL_HOSTS } from '../vocabulary/domains';
-import { hostOf, outlineOf, ownerOf } from './hosts';
+import { COMMONEST_MAIL_HOSTS, PUBLIC_MAIL_HOSTS } from '../vocabulary/domains';
+import { hostOf, ownerOf } from './hosts';
 
 function changed(finding: Finding, value: string): Finding {
   return value === finding.value ? finding : { ...finding, value, corrected: true };
@@ -19,17 +20,21 @@ function withHost(finding: Finding, host: string): Finding {
 function speltAsPrinted(host: string, printedWords: string[]): string {
   const owner = ownerOf(host);
   if (printedWords.some((word) => owner.startsWith(word))) return host;
-  const word = printedWords.find(
-    (printed) => outlineOf(owner.slice(0, printed.length)) === outlineOf(printed),
-  );
-  return word ? host.replace(owner, word + owner.slice(word.length)) : host;
+  for (const word of printedWords) {
+    const starts = [owner.slice(0, word.length), owner.slice(0, word.length - 1)];
+    const start = starts.find((letters) => outlineOf(letters) === outlineOf(word));
+    if (start) return host.replace(owner, word + owner.slice(start.length));
+  }
+  return host;
 }
 
-function trustIn(finding: Finding): number {
+function trustIn(finding: Finding, printedWords: string[]): number {
   const host = hostOf(finding.value);
   return weigh([
+    [printedWords.some((word) => ownerOf(host).startsWith(word)), 3],
+    // Letters and dots get lost, and are seldom invented.
+    [host.replaceAll('rn', 'm').length, 1],
     [weakestReading(finding.pieces), 1],
-    [host.split('.').length, 2],
     [/[a-z][01][a-z]|q(?!u)/.test(host), -1],
   ]);
 }
@@ -38,26 +43,25 @@ function trustIn(finding: Finding): number {
 export function checkHost(finding: Finding, addresses: Finding[], print: Piece[]): Finding {
   const host = hostOf(finding.value);
   const looksAlike = (other: string): boolean => outlineOf(other) === outlineOf(host);
-  const wellKnown = PUBLIC_MAIL_HOSTS.find(looksAlike);
-  if (wellKnown) return withHost(finding, wellKnown);
+  const isNear = (other: string): boolean => looksAlike(other) || distance(other, host) === 1;
+  const wellKnown = PUBLIC_MAIL_HOSTS.find(looksAlike) ?? COMMONEST_MAIL_HOSTS.find(isNear);
 
-  const printedWords = print.flatMap(({ text }) => text.match(/\b(?:[A-Z]{4,}|[A-Z]?[a-z]{4,})\b/g) ?? []);
-  const likeliest =
-    best([finding, ...addresses.filter(({ value }) => looksAlike(hostOf(value)))], trustIn) ?? finding;
-  const settled = speltAsPrinted(
-    hostOf(likeliest.value),
-    printedWords.map((word) => word.toLowerCase()),
-  );
-  const nearMiss = [...addresses.map(({ value }) => hostOf(value)), ...PUBLIC_MAIL_HOSTS.slice(0, 4)].some(
-    (other) => !looksAlike(other) && distance(other, settled) === 1,
-  );
-  return { ...withHost(finding, settled), unsure: finding.unsure || nearMiss };
+  const printedWords = print.flatMap(({ text }) => text.toLowerCase().match(/[a-z]{4,}/g) ?? []);
+  const twins = addresses.filter(({ value }) => isNear(hostOf(value)));
+  const likeliest = best([finding, ...twins], (twin) => trustIn(twin, printedWords)) ?? finding;
+  const settled = wellKnown ?? speltAsPrinted(hostOf(likeliest.value), printedWords);
+  const owner = ownerOf(settled);
+  const nearlyPrinted =
+    !printedWords.includes(owner) && printedWords.some((word) => distance(word, owner) === 1);
+  return { ...withHost(finding, settled), unsure: finding.unsure || nearlyPrinted || !looksAlike(settled) };
 }
 
 const MISTAKEN_FOR: Record<string, string[]> = {
-  i: ['l', 'j'],
-  l: ['i', 'j'],
-  j: ['i'],
+  i: ['l', 'j', 'ii', 'ij', 'ji', 'il', 'li'],
+  l: ['i', 'j', 'll', 'il', 'li'],
+  j: ['i', 'jj', 'ij', 'ji'],
+  o: ['oo'],
+  e: ['ee'],
   1: ['l', 'i'],
   0: ['o'],
   q: ['g'],
@@ -65,25 +69,26 @@ const MISTAKEN_FOR: Record<string, string[]> = {
   v: ['y'],
 };
 
+function misreadingsOf(mailbox: string): string[] {
+  return [...mailbox].flatMap((character, index) => {
+    const inNumber = /^(?:\d$|\d\d)/.test(mailbox.slice(index));
+    const others = inNumber ? [] : (MISTAKEN_FOR[character] ?? []);
+    return others.map((other) => mailbox.slice(0, index) + other + mailbox.slice(index + 1));
+  });
+}
+
 /** Settles look-alike characters of a mailbox by the person's name, in Hangul or in Latin letters. */
-export function checkMailbox(email: Finding, names: string[]): Finding {
+export function checkMailbox(email: Finding & { mayBeginWithLabel: boolean }, names: string[]): Finding {
   const [read = '', host = ''] = email.value.split('@');
   const measures = names.map(lettersExplainedBy);
   const explained = (mailbox: string): number => Math.max(0, ...measures.map((measure) => measure(mailbox)));
 
-  // A capital before a lower-case mailbox is a label or an envelope icon, unless the name begins with it.
-  const mayBeLabel =
-    /^[EM][a-z]/.test(email.pieces[0]?.text ?? '') && explained(read.slice(1)) >= explained(read);
-  const mailbox = (mayBeLabel ? read.slice(1) : read)
+  const hasLabel = email.mayBeginWithLabel && explained(read.slice(1)) >= explained(read);
+  const mailbox = (hasLabel ? read.slice(1) : read)
     .replace(/(?<=\d)o(?=\d)/g, '0')
     .replace(/(?<=\d)l(?=\d)/g, '1');
-  const variants = [...mailbox].flatMap((character, index) => {
-    const inNumber = /^\d+$/.test(mailbox.slice(index)) || /^\d\d/.test(mailbox.slice(index));
-    const others = inNumber ? [] : (MISTAKEN_FOR[character] ?? []);
-    return others.map((other) => mailbox.slice(0, index) + other + mailbox.slice(index + 1));
-  });
   // One more letter explained is chance; a repair has to complete a part of the name.
-  const repaired = best(variants, explained, Math.max(explained(mailbox) + 1, 3)) ?? mailbox;
-  const unsure = email.unsure || (mayBeLabel && explained(repaired) === 0);
-  return { ...changed(email, `${repaired}@${host}`), unsure };
+  const repaired = best(misreadingsOf(mailbox), explained, Math.max(explained(mailbox) + 1, 3)) ?? mailbox;
+  const isGuess = (hasLabel && explained(repaired) === 0) || repaired.length > mailbox.length;
+  return { ...changed(email, `${repaired}@${host}`), unsure: email.unsure || isGuess };
 }

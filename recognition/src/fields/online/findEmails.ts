@@ -5,6 +5,17 @@ import { MESSENGER } from '../vocabulary/decoys';
 import { EMAIL_LABEL } from '../vocabulary/labels';
 import { closeUpHost, PRINTED_HOST } from './hosts';
 
+export interface PrintedEmail extends Finding {
+  /** Its first letter may be a label or an envelope icon that ran into it. */
+  mayBeginWithLabel: boolean;
+}
+
+/** How the card's numbers are labelled, which is how its e-mail address will be: "t. 02", "t 02" or "T 02". */
+interface LabelStyle {
+  isDotted: boolean;
+  letter: RegExp;
+}
+
 const AT_HOST = new RegExp(` ?@ ?(?:(${PRINTED_HOST})|([a-z\\d-]+(?:[.,][a-z\\d-]+)+))`, 'gi');
 const LAST_WORD = /[\w.+-]+$/;
 /** A stray space splits a mailbox after a lower-case scrap or a sign, never after a number or a name. */
@@ -27,25 +38,36 @@ function mailboxStart(before: string, dottedLabels: boolean): number | undefined
   return mailbox.index + (letter?.[0].length ?? 0);
 }
 
-function firstEmail(piece: Piece, dottedLabels: boolean): Match<Finding> | undefined {
+function firstEmail(piece: Piece, style: LabelStyle): Match<PrintedEmail> | undefined {
   for (const at of piece.text.matchAll(AT_HOST)) {
     const [printed, host, oddHost = ''] = at;
     const before = piece.text.slice(0, at.index);
-    const start = mailboxStart(before, dottedLabels);
+    const start = mailboxStart(before, style.isDotted);
     const isHandle = MESSENGER.test(before) && (!host || printed.startsWith(' '));
     if (start === undefined || isHandle) continue;
 
     const end = at.index + printed.length;
     const mailbox = before.slice(start).replace(/ |^[._-]+/g, '');
     const { value, corrected, valid } = correctField('email', `${mailbox}@${closeUpHost(host ?? oddHost)}`);
-    const found = { value, corrected, pieces: [slice(piece, start, end)], unsure: !valid || !host };
+    const mayBeginWithLabel =
+      style.letter.test(mailbox) && /(?:^|\d)\W*$/.test(before.slice(0, start).replace(/[가-힣]/g, 'x'));
+    const found = {
+      value,
+      corrected,
+      mayBeginWithLabel,
+      pieces: [slice(piece, start, end)],
+      unsure: !valid || !host,
+    };
     return { found, start: before.slice(0, start).search(LABEL_BEFORE), end };
   }
   return undefined;
 }
 
-export function findEmails(pieces: Piece[]): Search<Finding> {
-  // Where numbers are labelled "t." and "m.", the "e." of e.kim@… is a label too.
-  const dottedLabels = pieces.some(({ text }) => /\b[tmf]\. ?[\d+(]/.test(text));
-  return takeAll(pieces, (piece) => firstEmail(piece, dottedLabels));
+export function findEmails(pieces: Piece[]): Search<PrintedEmail> {
+  const prints = (pattern: RegExp): boolean => pieces.some(({ text }) => pattern.test(text));
+  const letters = [prints(/\b[tmf] ?[\d+(]/) && !prints(/^e$/) ? 'e' : '', prints(/^[EM]$/) ? '' : 'EM'].join(
+    '',
+  );
+  const style = { isDotted: prints(/\b[tmf]\. ?[\d+(]/), letter: new RegExp(`^[${letters}][a-z]`) };
+  return takeAll(pieces, (piece) => firstEmail(piece, style));
 }

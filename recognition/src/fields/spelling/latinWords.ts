@@ -1,12 +1,58 @@
+import { type Piece, replaceIn } from '../layout/pieces';
+
 /** In a sans-serif face 0 and O, and 1, l and I, differ only by the letters around them. */
 const REPAIRS: [RegExp, string][] = [
-  [/(?<=\b[A-Z]{2,})0(?![\d-])|(?<=\b[A-Z]+)0(?=[A-Z]{2}|\.)|\b0(?=[a-z]{3})/g, 'O'],
-  [/(?<=\b[A-Z]?[a-z]+)0(?=[a-z])|(?<=-[rd])0\b/g, 'o'],
-  [/(?<=\b[A-Z])l\b|(?<=\b[A-Z]{2,})l(?![a-z])|\bl(?=[A-Z]+\b|n[cdfnstv])/g, 'I'],
+  [/(?<=\b[A-Z]{2,})0(?![\d-]| \d[A-Z])|(?<=\b[A-Z]+)0(?=[A-Z]{2}|\.)|\b0(?=[a-z]{3})/g, 'O'],
+  [/(?<=\b[A-Z]?[a-z]+)0(?=-?[a-z])|(?<=-[rd])0\b/g, 'o'],
+  [/(?<=\b[A-Z]{1,2}\d[A-Z\d]? )O(?=[A-Z]{2}\b)|(?<=\d)O(?=[\d호층])|\bO(?=\d{2})/g, '0'],
+  [/(?<=\b[A-Z])l\b(?! [A-Z][a-z]+$)|(?<=\b[A-Z]{2,})l(?![a-z])|\bl(?=[A-Z]+\b|n[cdfnstv])/g, 'I'],
   [/(?<=-)[gq][il1]{1,2}I?\b/g, 'gil'],
   [/(?<=[sS]tra)B(?=e\b)/g, 'ß'],
+  [/(?<=\b(?:[A-Z]{2,}|Head|Director))of\b/g, ' of'],
+  [/(?<=(?<![\w&'./])[B-HJ-Z]) (?=[a-z]{4})/g, ''],
 ];
 
-export function repairLatinWords(text: string): string {
-  return REPAIRS.reduce((repaired, [misread, meant]) => repaired.replace(misread, meant), text);
+/** The same for two spellings that differ only by look-alike characters, a lost dot or a lost double letter. */
+export function outlineOf(text: string): string {
+  return text
+    .toLowerCase()
+    .replaceAll('rn', 'm')
+    .replaceAll('vv', 'w')
+    .replace(/[l1j]/g, 'i')
+    .replace(/[q9]/g, 'g')
+    .replaceAll('0', 'o')
+    .replaceAll('.', '')
+    .replace(/([a-z])\1+/g, '$1');
+}
+
+/** Words in lower case, under their outlines. */
+export type Dictionary = Map<string, string>;
+
+/** Takes its words from any text, such as a pattern. Short words are too easily taken for one another. */
+export function dictionaryOf(text: string): Dictionary {
+  return new Map(
+    text
+      .toLowerCase()
+      .match(/[a-z]{5,}/g)
+      ?.map((word) => [outlineOf(word), word]),
+  );
+}
+
+function inCaseOf(printed: string, word: string): string {
+  if (printed.toLowerCase() === word) return printed;
+  if (/^[A-Z]{2}/.test(printed)) return word.toUpperCase();
+  return /^[A-Z]/.test(printed) ? word.charAt(0).toUpperCase() + word.slice(1) : word;
+}
+
+export function repairLatinWords(piece: Piece, ...dictionaries: Dictionary[]): Piece {
+  const repaired = REPAIRS.reduce(
+    (result, [misread, meant]) => replaceIn(result, misread, () => meant),
+    piece,
+  );
+  return replaceIn(repaired, /(?<!\p{L})[A-Za-z]{5,}(?!\p{L})/gu, (printed) => {
+    const outline = outlineOf(printed);
+    const known = dictionaries.map((dictionary) => dictionary.get(outline)).find(Boolean);
+    // The reader loses letters but seldom adds one.
+    return known && known.length >= printed.length ? inCaseOf(printed, known) : printed;
+  });
 }

@@ -5,7 +5,7 @@ export const HEADED_UNIT = anyOf('본부 부문 사업부 실 센터 지점 지�
 
 export const KOREAN_UNIT = anyOf(`
   팀 본부 부문 사업부 사업단 사업소 사업국 파트 센터 연구소 연구실 지점 지사 지부 지역단 영업소 출장소 대리점 전시장 학과 학부
-  대학원 대학 전공 협력단 사무국 사무처 지구대 파출소 수사대 담당관 담당관실 스쿼드 유닛 TF TFT Team Lab
+  대학원 대학 전공 협력단 사무국 사무처 지구대 파출소 수사대 담당관 담당관실 스쿼드 유닛 部 課 TF TFT Team Lab
 `);
 
 /** These end many other words too, so they name a department only beside a person or after a line of work. */
@@ -20,7 +20,7 @@ export const LINE_OF_WORK = anyOf(LINE_OF_WORK_WORDS);
 
 export const LATIN_UNIT = anyOf(`
   team department dept division div center centre lab laboratory office group unit section branch bureau headquarters hq
-  part faculty practice
+  part faculty practice squad tribe
 `);
 
 export const LATIN_LINE_OF_WORK = anyOf(`

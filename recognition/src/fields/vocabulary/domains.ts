@@ -1,10 +1,13 @@
 import { anyOf, words } from './words';
 
+export const COMMONEST_MAIL_HOSTS = words('naver.com gmail.com hanmail.net daum.net');
+
 /** Anyone can have an address here, so it says nothing of the company. */
 export const PUBLIC_MAIL_HOSTS = words(`
-  naver.com gmail.com daum.net hanmail.net nate.com kakao.com hotmail.com outlook.com icloud.com me.com live.com msn.com
+  ${COMMONEST_MAIL_HOSTS.join(' ')} nate.com kakao.com hotmail.com outlook.com icloud.com me.com live.com msn.com
   yahoo.com yahoo.co.kr yahoo.co.jp korea.com korea.kr empas.com empal.com paran.com chol.com dreamwiz.com lycos.co.kr
   hanmir.com unitel.co.kr hitel.net kornet.net freechal.com aol.com gmx.de web.de proton.me qq.com 163.com 126.com
+  mail.com email.com ymail.com
 `);
 
 export const SOCIAL_HOSTS = words(`

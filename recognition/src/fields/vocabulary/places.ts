@@ -112,13 +112,13 @@ export const COUNTRIES = [
 /** Postcodes whose shape alone tells the country. */
 export const POSTCODE_SHAPES: Partial<Record<CountryCode, RegExp>> = {
   US: /(?:\b[A-Z]{2}|, ?[A-Z][A-Za-z])[., ]{0,2}\d{5}(?:-\d{4})?\b/,
-  GB: /\b[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}\b/,
+  GB: /\b[A-Z]{1,2}\d[A-Z\d]? ?[\dO][A-Z]{2}\b/,
   CA: /\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/,
 };
 
 export const LATIN_STREET = anyOf(`
   street st road rd avenue ave boulevard blvd lane ln drive dr way parkway pkwy highway hwy place pl square sq court ct
-  crescent terrace quay close circle broadway rue via calle avenida jalan jl box
+  crescent terrace quay close circle broadway rue via calle avenida jalan jl box postfach
 `);
 export const LATIN_BUILDING = anyOf(
   'floor fl suite ste room rm unit level building bldg tower towers plaza house block',

@@ -1,5 +1,9 @@
 import { anyOf } from './words';
 
+/** Small practices name themselves after these: 행복공인중개사. */
+const PROFESSION_WORDS = '공인중개사 중개사 법무사 세무사 회계사 노무사 관세사 행정사 건축사 변리사';
+export const PROFESSION = anyOf(PROFESSION_WORDS);
+
 /** Titles that also end ordinary words (포장이사, 산업연구원), so only a modifier may be joined to them. */
 export const RANK_WORDS = `
   회장 사장 대표 대표이사 대표자 전무 상무 이사 이사장 감사 고문 상무보 이사대우 부장대우 부장 차장 과장 대리 계장 주임 사원 인턴
@@ -11,6 +15,8 @@ export const RANK_WORDS = `
   순경 경장 경사 경위 경감 경정 총경 경무관 치안감 서장 대장 형사 소방사 소방교 소방장 소방위 소방경 소방령 소방정
   소위 중위 대위 소령 중령 대령 준장 총장 학장 학과장 학부장 교장 교감 교사 조교 박사과정 석사과정 검사 판사 기자 작가 감독
   목사 전도사 장로 신부 주지 의사 약사 약국장 코치 사범 셰프 쉐프 오너 마스터 행원 심사역 조사역
+  ${PROFESSION_WORDS}
+  代表理事 代表取締役 取締役 代表 會長 会長 社長 理事 部長 次長 課長 係長 主任 敎授 教授 董事长 总经理 经理 总监
 `;
 export const RANK = anyOf(RANK_WORDS);
 
@@ -18,13 +24,13 @@ export const RANK = anyOf(RANK_WORDS);
 export const OCCUPATION_WORDS = `
   매니저 디자이너 엔지니어 컨설턴트 디렉터 플래너 코디네이터 마케터 에디터 큐레이터 프로듀서 아티스트 스타일리스트 플로리스트
   애널리스트 스페셜리스트 사이언티스트 테라피스트 아키텍트 어드바이저 트레이너 바리스타 파티시에 소믈리에 포토그래퍼 카마스터
-  딜러 리더 개발자 기획자 책임자 관리자 창업자 교수 강사 변호사 변리사 법무사 세무사 회계사 노무사 관세사 행정사 건축사 중개사
+  딜러 리더 개발자 기획자 책임자 관리자 창업자 교수 강사 변호사
   중개보조원 감정평가사 손해사정사 설계사 상담사 지도사 관리사 복지사 치료사 간호사 위생사 영양사 안경사 한의사 수의사 아나운서
 `;
 export const OCCUPATION = anyOf(OCCUPATION_WORDS);
 
 export const TITLE_MODIFIER = anyOf(`
-  부 총 대표 공동 각자 명예 수석 책임 선임 전임 주임 총괄 상임 비상임 사외 전무 상무 담당 담임 겸임 초빙 객원 석좌 특임 자문
+  부 총 팀 대표 공동 각자 명예 수석 책임 선임 전임 주임 총괄 상임 비상임 사외 전무 상무 담당 담임 겸임 초빙 객원 석좌 특임 자문
   전문 위촉 파트너 소속 공인 개업 시니어 주니어 영업 기술 관리 재무 기획 생산 경영 연구 업무 공사 진료 간호 행정 운영 교육 홍보
   마케팅 프로덕트 프로젝트 소프트웨어 백엔드 프론트엔드 데이터 브랜드 콘텐츠 크리에이티브 아트 헤어 오너 박사후
 `);
@@ -39,6 +45,10 @@ export const TITLE_INITIALS = anyOf(`
   CEO C.E.O CTO CFO COO CMO CIO CSO CPO CCO CDO CRO CISO CHRO VP SVP EVP AVP GM PM PO PD PL MD AE FC FP RC PB LP FSR
 `);
 
+export const LATIN_TITLE_MODIFIER = anyOf(
+  'senior junior general vice deputy managing regional operating financial technical account project creative',
+);
+
 export const LATIN_TITLE = anyOf(`
   president chairman chairwoman chair founder cofounder owner partner principal director manager officer executive head lead
   leader chief supervisor coordinator administrator assistant associate secretary representative specialist consultant
@@ -47,5 +57,5 @@ export const LATIN_TITLE = anyOf(`
   solicitor barrister accountant auditor controller treasurer broker agent realtor buyer trader banker editor reporter
   journalist writer producer photographer artist stylist chef barista coach trainer therapist physician surgeon dentist
   pharmacist nurse recruiter marketer evangelist advocate ambassador attache consul inspector surveyor curator pastor
-  intern staff expert proprietor
+  intern staff expert proprietor geschäftsführer leiter ingenieur directeur directrice responsable gerente
 `);
