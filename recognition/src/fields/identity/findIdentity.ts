@@ -55,7 +55,7 @@ export function findIdentity(asRead: Piece[], card: Surroundings): Identity {
   );
   const title = chooseTitle(phrases, person, card.isKorean);
   const untitled = phrases.filter(({ piece }) => !title?.pieces.includes(piece));
-  const dept = chooseDept(untitled, [...person, ...(title?.pieces ?? [])], card.isKorean);
+  const dept = chooseDept(untitled, person, title?.pieces ?? [], card.isKorean);
   const unused = untitled.filter(({ piece }) => !dept?.pieces.includes(piece));
 
   const marked = (finding: Finding | undefined): Finding | undefined => {
