@@ -6,9 +6,11 @@ import {
   joinName,
   type LabelledValue,
   lettersAndDigits,
+  PHONE_FIELDS,
 } from '@inyeon/contract';
 import { readVCards } from '@inyeon/contract/vcard';
 import { distance } from 'fastest-levenshtein';
+import type { Finding } from './evidence';
 import { hasHangul, type Piece } from './layout/pieces';
 import type { Findings } from './reading';
 
@@ -36,6 +38,18 @@ function contactIn(code: string): ContactFields {
 /** Up to this share of differing characters, print and code are one value, misread. */
 const MISREAD_SHARE = 0.34;
 
+function settled(value: string, read: string, pieces: Piece[]): Finding {
+  const differing = distance(lettersAndDigits(value), lettersAndDigits(read));
+  const isSame = differing <= (value.startsWith('+') ? 1 : value.length * MISREAD_SHARE);
+  return {
+    value,
+    pieces: isSame ? pieces : [],
+    unsure: false,
+    confirmed: true,
+    corrected: isSame && differing > 0,
+  };
+}
+
 /** Lets a vCard or MECARD QR code settle the fields that it holds. Print that says something else is handed back. */
 export function settleByCodes(
   printed: Findings,
@@ -48,18 +62,14 @@ export function settleByCodes(
     const value = fields[field];
     const { value: read = '', pieces = [] } = printed[field] ?? {};
     const isTranslation = hasHangul(read) && !hasHangul(value ?? '');
-    if (!value || isTranslation || (read && invalid.includes(field))) continue;
+    // A code seldom says which number is which, and the print does.
+    const isPrintedElsewhere = PHONE_FIELDS.some(
+      (other) => other !== field && printed[other]?.value === value,
+    );
+    if (!value || isTranslation || isPrintedElsewhere || invalid.includes(field)) continue;
 
-    const differing = distance(lettersAndDigits(value), lettersAndDigits(read));
-    const isSame = differing <= (/^\+\d/.test(value) ? 1 : value.length * MISREAD_SHARE);
-    if (!isSame) displaced.push(...pieces);
-    findings[field] = {
-      value,
-      pieces: isSame ? pieces : [],
-      unsure: invalid.includes(field),
-      confirmed: true,
-      corrected: isSame && differing > 0,
-    };
+    findings[field] = settled(value, read, pieces);
+    if (findings[field].pieces !== pieces) displaced.push(...pieces);
   }
   return { findings, displaced };
 }

@@ -1,7 +1,7 @@
 import { withoutLegalForm } from '@inyeon/contract';
 import { type Finding, rank, type Search, weigh } from '../evidence';
 import { continuations } from '../layout/neighbours';
-import { hasHangul, hasWords, type Piece, replaceIn, slice } from '../layout/pieces';
+import { hasHangul, hasWords, type Piece, replaceIn, slice, splitAt } from '../layout/pieces';
 import { dictionaryOf, repairLatinWords } from '../spelling/latinWords';
 import { respell } from '../spelling/syllables';
 import { ENDORSEMENT } from '../vocabulary/decoys';
@@ -22,6 +22,10 @@ const LABEL = new RegExp(`^(?:[[(]?(?:${OFFICE}|${ADDRESS_LABEL}(?![a-z]))[ .:)\
 const LETTER_OR_ICON = /^[^\d\s#([우][ .:)|]+(?!O\.? ?Box)|^[가-힣](?=[\dA-Z#][^가-힣]*$)/;
 const IS_HEAD_OFFICE = new RegExp(`^\\W*${HEAD_OFFICE}`, 'i');
 const OTHER_MATTER = new RegExp(`\\b${LATIN_TITLE}\\b|\\d:\\d\\d|계좌|등록번호|사업자|출구`, 'i');
+/** A line break inside brackets, before a street number, or after a comma. */
+const BROKEN_OFF = /\([^)]*\n[^(]*\)|[로길동-]\n\d+\b|\d,\n[가-힣]\S*$/;
+/** Other matter that follows an address on its line. */
+const NOTICE_AFTER = /(?<= )\(?(?:사업자|등록번호|계좌|영업시간|대표 ?:)/g;
 const PLACE_NAMES = words(`${PROVINCE_WORDS} ${DISTRICT_WORDS}`).filter((name) => name.length > 2);
 const ADDRESS_WORDS = [...PLACE_NAMES, '빌딩', '타워', '번길', '번지', '센터', '밸리', '디지털', '테크노'];
 
@@ -51,8 +55,7 @@ function carriesOn(address: Piece[], line: Piece): boolean {
   const text = textOf(address);
   const [has, adds] = [addressParts(text), addressParts(line.text)];
   if (LABEL.test(line.text)) return false;
-  if (/\([^)]*$/.test(text) && /^[^(]*\)/.test(line.text)) return true;
-  if (/[로길동-]$/.test(text) && /^\d+(?:-\d+)?\b/.test(line.text)) return true;
+  if (BROKEN_OFF.test(`${text}\n${line.text}`)) return true;
   if (!mayBeAddress(line)) return false;
   if (!/[가-힣]{2}/.test(text) && /[a-z]{3}/i.test(text)) {
     const isComplete = has.includes('region') || has.includes('postcode');
@@ -84,7 +87,8 @@ function linesFrom(first: Piece, others: Piece[]): Piece[] {
 function isAddress(lines: Piece[]): boolean {
   const text = textOf(lines);
   const parts = addressParts(text);
-  return /\d/.test(text) && parts.length + Number(LABEL.test(text)) >= 2;
+  const isStreetAndTown = parts.includes('street') && /^\d+ [^,]+, ?\p{Lu}|^\S+[로길] ?[\d-]+$/u.test(text);
+  return isStreetAndTown || (/\d/.test(text) && parts.length + Number(LABEL.test(text)) >= 2);
 }
 
 function repaired(line: Piece): Piece {
@@ -98,9 +102,9 @@ function read([first, ...others]: [Piece, ...Piece[]]): { address: Finding; befo
   const labelEnd = (LABEL.exec(first.text) ?? LETTER_OR_ICON.exec(first.text))?.[0].length ?? 0;
   const start = Math.max(labelEnd, koreanAddressStart(respell(first, ADDRESS_WORDS).text) ?? 0);
   const pieces = [slice(first, start), ...others];
-  const comma = first.text.endsWith(',') ? ',' : '';
+  const [joint = ''] = /[,-]$/.exec(first.text) ?? [];
   const joined = ([opening, ...lines]: Piece[]): string =>
-    `${opening?.text}${comma} ${textOf(lines)}`.replace(/(?<=\d-) |[ ,|/]+$/g, '');
+    `${opening?.text}${joint} ${textOf(lines)}`.replace(/(?<=\d-) |[ ,|/]+$/g, '');
   const value = joined(pieces.map(repaired));
   const parts = addressParts(value);
   const local = parts.filter((part) => part === 'street' || part === 'unit');
@@ -112,7 +116,13 @@ function read([first, ...others]: [Piece, ...Piece[]]): { address: Finding; befo
 }
 
 /** The card's addresses, the one to keep first: in Hangul, and the head office's. */
-export function findAddresses(pieces: Piece[]): Search<Finding> {
+export function findAddresses(print: Piece[]): Search<Finding> {
+  const pieces = print.flatMap((piece) =>
+    splitAt(
+      piece,
+      [...piece.text.matchAll(NOTICE_AFTER)].map(({ index }) => index),
+    ),
+  );
   const groups: [Piece, ...Piece[]][] = [];
   let rest = pieces;
   for (const first of pieces.filter(mayBegin)) {

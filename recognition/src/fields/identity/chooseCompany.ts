@@ -20,7 +20,8 @@ export interface ChosenCompany {
   rest: Phrase[];
 }
 
-const LEAST_SCORE = -0.5;
+/** Nearly every card names a business, so a weak candidate is offered unless the domain is a better guess. */
+const LEAST_SCORE = { alone: -2.5, besideDomain: -0.5 };
 const SURE_SCORE = 3;
 const SURE_LEAD = 1.5;
 
@@ -71,6 +72,7 @@ function cluesInWords({ text, kind }: Candidate): Clue[] {
     [/@|\d{4}/.test(text), -4],
     [withoutLegalForm(text).split(' ').length > 3, -1.5],
     [text.length < 3, -1],
+    [kind === 'other' && /..(?<![반주상서과])점$/.test(text), -2],
   ];
 }
 
@@ -127,7 +129,8 @@ export function chooseCompany(
       [person && !hasLegalForm(candidate.text) ? closeness(person, candidate.phrases[0].piece) : 0, -1],
     ]),
   );
-  if (!first || first.score < LEAST_SCORE) return { company: fromDomain(card.domainNames), rest: phrases };
+  if (!first || first.score < LEAST_SCORE[card.domainNames.length > 0 ? 'besideDomain' : 'alone'])
+    return { company: fromDomain(card.domainNames), rest: phrases };
 
   const { text, pieces, phrases: used } = first.candidate;
   const rival = others.find(

@@ -17,13 +17,15 @@ import { hasLegalForm, type Phrase } from './phrase';
 
 const TITLE = `(?:${TITLE_MODIFIER} ?){0,3}(?:${RANK}|[가-힣A-Z]{0,6}?${OCCUPATION}|(?<![A-Za-z])${TITLE_INITIALS})`;
 const IS_TITLE = new RegExp(`^${TITLE}$`);
+/** Titles taken from English come in two words: 커뮤니티 리드. */
+const BORROWED_TITLE = /^\S{4,} (?:리드|매니저|디자이너|엔지니어|디렉터|컨설턴트|마케터|오너|플래너)$/;
 const IS_RANK = new RegExp(`^${RANK}$`);
 const HEAD_OF_UNIT = new RegExp(`(?<=\\S{2})${HEADED_UNIT}장$`);
 const IS_CREDENTIAL = new RegExp(`${KOREAN_CREDENTIAL}$`);
 const IS_DEPT = new RegExp(
-  `.${KOREAN_UNIT}(?<!아파트|카센터|이삿짐센터)$|^연구소$|${LINE_OF_WORK}[가-힣]{0,2} ?\\d* ?${LOOSE_KOREAN_UNIT}$`,
+  `.${KOREAN_UNIT}(?<!아파트|카센터|이삿짐센터)$|^연구소$|${LINE_OF_WORK}[가-힣]{0,2} ?\\d* ?${LOOSE_KOREAN_UNIT}(?<!${INSTITUTION})$`,
 );
-const LOCAL_GOVERNMENT = `^(?:${PROVINCE}(?<=..[시도])|(?:${PROVINCE} ?)?${anyOf(DISTRICT_WORDS)})`;
+const LOCAL_GOVERNMENT = `^(?:${PROVINCE}(?<=..[시도])|(?:${PROVINCE}(?<=..[시도]) ?)?${anyOf(DISTRICT_WORDS)})`;
 const IS_INSTITUTION = new RegExp(
   `(?:.${INSTITUTION}|${LOCAL_GOVERNMENT})(?<!대학원)$|^[가-힣]{2,5}사무소 ?[가-힣]{2}`,
 );
@@ -74,7 +76,10 @@ function endingInTitle(piece: Piece): Phrase[] | undefined {
   const unit = deptCut ? null : HEAD_OF_UNIT.exec(piece.text);
   if (unit && !cuts.some(({ tail, atSpace }) => atSpace && IS_RANK.test(tail.text))) return undefined;
   const cut = deptCut ?? cuts.find(({ head, atSpace }) => atSpace || IS_TITLE.test(head.text));
-  return cut && [...koreanPhrases(cut.head), { kind: 'title', piece: cut.tail }];
+  if (!cut) return undefined;
+  const before = koreanPhrases(cut.head);
+  const isOneTitle = before[0]?.kind === 'other' && BORROWED_TITLE.test(piece.text);
+  return isOneTitle ? [{ kind: 'title', piece }] : [...before, { kind: 'title', piece: cut.tail }];
 }
 
 /** 기술영업본부장 holds both a department and a title, which share 본부. */

@@ -1,3 +1,4 @@
+import { wideGaps } from '../layout/neighbours';
 import { type Piece, slice, splitAt } from '../layout/pieces';
 import { ENDORSEMENT, MESSENGER, NOTICE, SENTENCE } from '../vocabulary/decoys';
 import { koreanPhrases } from './koreanPhrases';
@@ -7,8 +8,6 @@ import type { Phrase } from './phrase';
 const SEPARATOR = new RegExp(
   [
     '[|•:]|(?<!\\b[A-Z]{1,2})/|/(?![A-Z]{1,2}\\b)|·',
-    // A rule between two Korean words is read as a letter.
-    '(?<=[가-힣] )[Il](?= )|(?<=[가-힣] [Il]) ',
     ',(?! ?(?:[Ll][Tt][Dd]|[Il][Nn][Cc]|LL[CP]|C[Oo]\\b))',
     '\\((?=[^)]{3,}|[^)유]{2}\\))|(?<=\\([^)]{3,}|\\([^)유]{2})\\)',
     '(?<=[가-힣]) ?(?=[一-鿿]{2})|(?<=[가-힣]{2})\\.(?=[가-힣]{2})',
@@ -17,17 +16,15 @@ const SEPARATOR = new RegExp(
   ].join('|'),
   'g',
 );
-/** In line heights, from the middle of one character to the middle of the next. */
-const COLUMN_GAP = 1.7;
+const PHRASE_GAP = 1.7;
 
 /** Cuts a line at its separators and wide gaps. */
 export function chunksOf(line: Piece): Piece[] {
-  const { text, centres, box } = line;
-  const gaps = [...text.matchAll(/ /g)].filter(
-    ({ index }) => (centres[index + 1] ?? 0) - (centres[index - 1] ?? 0) > box.height * COLUMN_GAP,
-  );
-  const cuts = [...text.matchAll(SEPARATOR), ...gaps].map(({ index }) => index);
-  return splitAt(line, cuts).map((chunk) => (/^\([^)]*$/.test(chunk.text) ? slice(chunk, 1) : chunk));
+  const cuts = [
+    ...[...line.text.matchAll(SEPARATOR)].map(({ index }) => index),
+    ...wideGaps(line, PHRASE_GAP),
+  ];
+  return splitAt(line, cuts).map((chunk) => slice(chunk, Number(/^\([^)]*$/.test(chunk.text))));
 }
 
 const asRemark = ({ piece }: Phrase): Phrase => ({ kind: 'remark', piece });

@@ -65,3 +65,11 @@ export function printSize({ text, centres, box }: Piece): number {
 export function prominence(piece: Piece, ordinarySize: number): number {
   return clamp(Math.log2(printSize(piece) / ordinarySize) || 0, -1, 1);
 }
+
+/** The spaces across which characters stand further apart than so many line heights. */
+export function wideGaps({ text, centres, box }: Piece, lineHeights: number): number[] {
+  const spaces = [...text.matchAll(/(?<=.) (?=.)/g)].map(({ index }) => index);
+  return spaces.filter(
+    (index) => (centres[index + 1] ?? 0) - (centres[index - 1] ?? 0) > box.height * lineHeights,
+  );
+}

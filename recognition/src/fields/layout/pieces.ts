@@ -41,6 +41,7 @@ export function around(piece: Piece, start: number, end: number): Piece[] {
 }
 
 export function splitAt(piece: Piece, cuts: number[]): Piece[] {
+  if (cuts.length === 0) return [piece].filter(hasWords);
   const starts = [0, ...cuts.toSorted((a, b) => a - b)];
   return starts.map((start, index) => slice(piece, start, starts[index + 1])).filter(hasWords);
 }

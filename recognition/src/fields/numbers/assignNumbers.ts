@@ -47,5 +47,8 @@ export function assignNumbers(numbers: PrintedNumber[]): Record<PhoneField, Prin
   const phone = best(landlines, asPhone, -5);
   const others = landlines.filter((number) => number !== phone);
   const fax = landlines.find((number) => says(number, 'fax')) ?? guessFax(others, phone);
-  return { mobile, phone, fax };
+  // American numbers do not tell their type, so beside icons the first may as well be the mobile.
+  const mayBeMobile =
+    !mobile && phone?.value.startsWith('+1') && phone.labels.length === 0 && others.length > 0;
+  return { mobile, phone: phone && mayBeMobile ? { ...phone, unsure: true } : phone, fax };
 }

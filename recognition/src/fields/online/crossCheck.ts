@@ -88,7 +88,12 @@ export function checkMailbox(email: Finding & { mayBeginWithLabel: boolean }, na
     .replace(/(?<=\d)o(?=\d)/g, '0')
     .replace(/(?<=\d)l(?=\d)/g, '1');
   // One more letter explained is chance; a repair has to complete a part of the name.
-  const repaired = best(misreadingsOf(mailbox), explained, Math.max(explained(mailbox) + 1, 3)) ?? mailbox;
+  const repaired =
+    best(
+      misreadingsOf(mailbox),
+      (other) => explained(other) - 2 * (other.length - mailbox.length),
+      Math.max(explained(mailbox) + 1, 3),
+    ) ?? mailbox;
   const isGuess = (hasLabel && explained(repaired) === 0) || repaired.length > mailbox.length;
   return { ...changed(email, `${repaired}@${host}`), unsure: email.unsure || isGuess };
 }

@@ -47,7 +47,7 @@ export const SENTENCE = new RegExp(
     '[가-힣](?:을|를|하는|되는|있는|없는|드는|가는|주는|여는|위한|에서|으로|에게|까지|처럼) ',
     '[가-힣]{2}(?:(?<!전문)의|와|는) [가-힣]',
     '함께|전문$|[가-힣], ?[가-힣]|[!?"]',
-    `\\b${anyOf('your our we you for with to is it in every beyond better best since provider')}\\b.`,
+    `\\b${anyOf('your our for with every beyond better best since provider')}\\b.|^we | (?:to|is|it|in) [a-z]{6}`,
   ].join('|'),
   'i',
 );

@@ -10,7 +10,7 @@ export const NUMBER_LABELS: Record<NumberLabel, string> = {
   phone: `t p o ph tel te1 tei phone telephone telefon tél fon office work voice
     전화 전화번호 사무실 연락처 회사 매장 유선 일반전화 電話 电话`,
   switchboard: `main tollfree hotline home 대표 대표전화 대표번호 고객센터 콜센터 고객상담 상담 상담전화 상담문의 문의 문의전화 예약
-    예약문의 주문 주문전화 자택 공장`,
+    예약문의 예약전화 주문 주문전화 자택 공장`,
   fax: 'f fx fax efax telefax facsimile 팩스 펙스 팩스번호 팩시밀리 전송 모사전송 전자팩스 웹팩스 传真',
 };
 
