@@ -1,0 +1,45 @@
+import { addOns } from './addOns';
+import { admin } from './admin';
+import { boards } from './boards';
+import { books } from './books';
+import { callerCard } from './callerCard';
+import { capture } from './capture';
+import { card } from './card';
+import { cardForm } from './cardForm';
+import { common } from './common';
+import { contacts } from './contacts';
+import { directory } from './directory';
+import { entry } from './entry';
+import { errors } from './errors';
+import { forms } from './forms';
+import { home } from './home';
+import { me } from './me';
+import { myCard } from './myCard';
+import { navigation } from './navigation';
+import { review } from './review';
+import { send } from './send';
+import { sharing } from './sharing';
+
+export const en = {
+  addOns,
+  admin,
+  boards,
+  books,
+  callerCard,
+  capture,
+  card,
+  cardForm,
+  common,
+  contacts,
+  directory,
+  entry,
+  errors,
+  forms,
+  home,
+  me,
+  myCard,
+  navigation,
+  review,
+  send,
+  sharing,
+};

@@ -1,0 +1,26 @@
+import type { Messages } from '../ko';
+
+export const navigation: Messages['navigation'] = {
+  home: 'Home',
+  cards: 'Cards',
+  capture: 'Capture',
+  boards: 'Boards',
+  me: 'Me',
+  directory: 'Directory',
+  forms: 'Forms',
+  shareRequests: 'Share requests',
+  exchanges: 'Exchanges',
+  admin: 'Company admin',
+  users: 'Staff',
+  teams: 'Teams',
+  stats: 'Statistics',
+  allCards: 'All cards and memos',
+  points: 'Points',
+  design: 'Design and intro',
+  apiKeys: 'API keys',
+  affiliates: 'Affiliates',
+  records: 'Records',
+  notFound: 'There is no such page',
+  notFoundHint: 'Check that the address is right.',
+  goHome: 'Go to Home',
+};

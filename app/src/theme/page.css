@@ -1,0 +1,18 @@
+body {
+  word-break: keep-all;
+  -webkit-font-smoothing: antialiased;
+}
+
+body :focus-visible {
+  outline: 2px solid rgb(var(--plum));
+  outline-offset: -2px;
+}
+
+/* The box around an input draws its ring. */
+body :is(input, textarea):focus-visible {
+  outline: none;
+}
+
+body * {
+  scrollbar-width: thin;
+}
