@@ -1,0 +1,3 @@
+import { deviceServices, startApp } from './src/startApp';
+
+startApp(deviceServices());

@@ -1,0 +1,36 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { PageTitle } from '../../navigation/PageTitle';
+import { useRefreshOnFocus } from '../../services/api/useRefreshOnFocus';
+import { useSession } from '../../services/session/useSession';
+import { Screen } from '../../ui/Screen';
+import { HomeBanner } from './HomeBanner';
+import { NewCardButtons } from './NewCardButtons';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const queryClient = useQueryClient();
+  const refresh = useCallback(
+    () =>
+      Promise.all([
+        session.refresh(),
+        queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
+      ]),
+    [session, queryClient],
+  );
+  useRefreshOnFocus(refresh);
+
+  return (
+    <Screen onRefresh={refresh}>
+      <PageTitle title={t('navigation.home')} />
+      <View className="gap-2 pt-3 wide:pt-6">
+        <HomeBanner />
+        <NewCardButtons />
+      </View>
+    </Screen>
+  );
+}

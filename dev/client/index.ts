@@ -1,0 +1,16 @@
+import { deviceServices, startApp } from '@inyeon/app';
+import { WIDTHS } from '@inyeon/app/theme/tokens';
+import { Dimensions, Platform } from 'react-native';
+import { sampleCards } from './sampleCards';
+import { serverUrl } from './serverUrl';
+import { TestLogins } from './TestLogins';
+
+// A narrow browser window stands in for a phone.
+const asPhone = Platform.OS !== 'web' || Dimensions.get('window').width < WIDTHS.wide;
+
+startApp({
+  ...deviceServices(serverUrl),
+  canCapture: asPhone,
+  sampleCards,
+  EntryAid: TestLogins,
+});
