@@ -1,4 +1,5 @@
 import { eraseFinishedCaptures } from './captures/erasure';
+import { eraseDeletedCards } from './cards/saving/deletion';
 import { eraseClosedCompanies } from './company/erasure';
 import { eraseDeadJobs } from './db/jobRunner';
 import { eraseExpiredCodes } from './entry/phoneCodes';
@@ -11,6 +12,7 @@ export async function keepHouse(services: Services): Promise<void> {
   await eraseDeadJobs(services.db);
   await eraseExpiredCodes(services);
   await eraseFinishedCaptures(services);
+  await eraseDeletedCards(services);
   await eraseClosedCompanies(services);
   await eraseLooseMedia(services, mediaHolders);
 }

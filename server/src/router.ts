@@ -10,6 +10,7 @@ import type { FileHandlers } from './http/fileRoute';
 import { serviceRouter } from './http/serviceRouter';
 import { mediaFileHandlers } from './media/router';
 import { mediaHolders } from './mediaHolders';
+import { pointRouter } from './points/router';
 
 export const router = {
   ...serviceRouter,
@@ -17,15 +18,16 @@ export const router = {
   ...companyRouter,
   ...captureRouter,
   ...cardRouter,
+  ...pointRouter,
   ...adminRouter,
   ...boardRouter,
   ...formRouter,
   ...exchangeRouter,
 };
 
-export const fileHandlers = {
+export const fileHandlers: FileHandlers = {
   ...mediaFileHandlers(mediaHolders),
   ...captureFileHandlers,
   ...cardFileHandlers,
   ...adminFileHandlers,
-} as FileHandlers;
+};

@@ -32,6 +32,9 @@ export const NewCard = CardContent.extend({
   captureId: Id.optional(),
   imageKey: MediaKey.optional(),
   dupOfId: Id.optional(),
+  updatedAt: Instant.optional().describe(
+    'When it was saved on the device, so that edits made after that win',
+  ),
 });
 export type NewCard = z.infer<typeof NewCard>;
 

@@ -31,6 +31,9 @@ const cards = {
   filterValues: route('member', 'GET', '/cards/filter-values', 'The commonest companies or tags in a book')
     .input(CardFilter.pick({ book: true, q: true }).extend({ of: z.enum(['companyName', 'tag']) }))
     .output(pageOf(z.object({ value: z.string(), count: z.int() }))),
+  checkAccess: route('member', 'POST', '/cards/access', 'Which of these cards I can no longer open')
+    .input(Selection)
+    .output(z.object({ locked: z.array(Id), gone: z.array(Id) })),
   findDuplicates: route('member', 'POST', '/cards/duplicates', "The company's cards that match these details")
     .input(ContactInput.extend({ exceptId: Id.optional() }))
     .output(z.object({ candidates: z.array(Candidate) })),
@@ -87,7 +90,12 @@ const shareRequests = {
     .input(ForCapture)
     .output(ShareRequest),
   list: route('member', 'GET', '/share-requests', 'Requests for me to decide, or those that I sent')
-    .input(PageQuery.extend({ box: z.enum(['received', 'sent']).default('received') }))
+    .input(
+      PageQuery.extend({
+        box: z.enum(['received', 'sent']).default('received'),
+        open: z.boolean().optional(),
+      }),
+    )
     .output(pageOf(ShareRequest)),
   countOpen: route('member', 'GET', '/share-requests/open-count', 'How many requests wait for me').output(
     z.object({ count: z.int() }),

@@ -7,7 +7,7 @@ import { captures } from './tables';
 export async function eraseFinishedCaptures({ db }: Services): Promise<void> {
   await db
     .update(captures)
-    .set({ ocrJson: null })
+    .set({ ocrJson: null, matchKeys: null })
     .where(and(isNotNull(captures.ocrJson), lt(captures.finishedAt, daysAgo(1))));
   await forgetOldRecognitions(db);
 }

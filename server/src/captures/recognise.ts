@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
+import { listKeys, matchKeys } from '../cards/saving/duplicates';
 import { secondsFromNow } from '../db/queries';
 import { storeJpeg } from '../media/library';
 import type { Services } from '../services';
@@ -28,7 +29,12 @@ async function outcomeOf(
     'card.jpg',
     { image, thumbnail },
   );
-  return { state: 'review', imageKey: key, ocrJson: reading };
+  return {
+    state: 'review',
+    imageKey: key,
+    ocrJson: reading,
+    matchKeys: listKeys(matchKeys(capture.companyId, reading.fields)),
+  };
 }
 
 export async function recogniseCapture(services: Services, readers: Readers, id: string): Promise<void> {

@@ -3,7 +3,7 @@ import { and, eq, inArray, isNull, ne, or } from 'drizzle-orm';
 import { pageByTime } from '../db/paging';
 import { upload } from '../http/fileRoute';
 import { asMember } from '../http/procedures';
-import { toJob } from './jobs';
+import { toJob, toJobs } from './jobs';
 import { createCapture, discardCapture, findCapture, retryCapture } from './lifecycle';
 import { captures } from './tables';
 
@@ -26,12 +26,14 @@ const list = asMember.captures.list.handler(async ({ context: { db, member }, in
       .orderBy(...paging.orderBy)
       .limit(paging.limit),
   );
-  return { items: items.map(toJob), nextCursor };
+  return { items: await toJobs(db, member, items), nextCursor };
 });
 
 const get = asMember.captures.get.handler(
   async ({ context: { db, member, captureEvents }, input: { id, wait } }) =>
     toJob(
+      db,
+      member,
       await captureEvents.watch(
         id,
         wait * 1000,
@@ -42,7 +44,7 @@ const get = asMember.captures.get.handler(
 );
 
 const retry = asMember.captures.retry.handler(async ({ context: { db, member }, input }) =>
-  toJob(await retryCapture(db, member, input.id)),
+  toJob(db, member, await retryCapture(db, member, input.id)),
 );
 
 const discard = asMember.captures.discard.handler(async ({ context: { db, member }, input }) => {
@@ -54,6 +56,6 @@ export const captureRouter = { captures: { list, get, retry, discard } };
 
 export const captureFileHandlers = {
   uploadCapture: upload('uploadCapture', PHOTO, async (context, photo, input) =>
-    toJob(await createCapture(context, context.member, photo, input)),
+    toJob(context.db, context.member, await createCapture(context, context.member, photo, input)),
   ),
 };

@@ -30,6 +30,8 @@ export const captures = pgTable(
     state: captureState().notNull(),
     error: text({ enum: CAPTURE_FAILURES }),
     ocrJson: jsonb().$type<Reading>(),
+    /** The duplicate keys of what was read, by which one person shot twice is known. */
+    matchKeys: uuid().array(),
     cardId: uuid(),
     priority: integer().notNull(),
     attempts: integer().notNull(),

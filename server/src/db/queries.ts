@@ -16,14 +16,16 @@ export const isAnyOf = (column: SQLWrapper, values: readonly string[]): SQL =>
 export const secondsFromNow = (seconds: number): SQL => sql`now() + make_interval(secs => ${seconds})`;
 export const daysAgo = (days: number): SQL => sql`now() - make_interval(days => ${days})`;
 
-/** A transaction that runs alone among those with the same key, such as a company's id, across all processes. */
+/** A transaction that runs alone among those that share a key, such as a company's id, across all processes. */
 export function exclusively<Result>(
   db: Database,
-  key: string,
+  keys: string | string[],
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+    // One order for everyone, so that two holders of several keys cannot wait for each other.
+    for (const key of [keys].flat().sort())
+      await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
     return work(tx);
   });
 }

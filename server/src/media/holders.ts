@@ -32,7 +32,7 @@ export async function findReadableMedia(
 ): Promise<MediaRow> {
   const readable = or(
     ...holders.map((holder) => holds(holder, holder.shownTo(member))),
-    and(eq(media.uploadedBy, member.id), isLoose(holders)),
+    and(eq(media.uploadedBy, member.id), not(media.attached)),
   );
   return found(
     await db

@@ -20,7 +20,7 @@ interface Uploader {
 async function register(
   db: Queries,
   uploader: Uploader,
-  facts: Pick<MediaRow, 'name' | 'sizeBytes'> & Partial<ImageFacts>,
+  facts: Pick<MediaRow, 'name' | 'sizeBytes'> & Partial<MediaRow>,
 ): Promise<MediaRow> {
   return found(
     await db
@@ -58,6 +58,7 @@ export async function storeJpeg(
     sizeBytes: image.length,
     imageType: 'image/jpeg',
     clean: true,
+    attached: true,
   });
   await Promise.all([files.write(image, row.key), thumbnail && files.write(thumbnail, row.key, 'thumbnail')]);
   return row;
@@ -68,16 +69,17 @@ export async function eraseMedia({ db, files }: Storage, keys: string[]): Promis
   await db.delete(media).where(isAnyOf(media.key, keys));
 }
 
-/** The files with these keys, in order. Only its uploader may attach a file to anything. */
+/** Marks these files as attached and gives them in order. Only its uploader may attach a file to anything. */
 export async function requireOwnUploads(
   db: Queries,
   uploader: Uploader,
   keys: string[],
 ): Promise<MediaRow[]> {
   const rows = await db
-    .select()
-    .from(media)
-    .where(and(isAnyOf(media.key, keys), eq(media.uploadedBy, uploader.id)));
+    .update(media)
+    .set({ attached: true })
+    .where(and(isAnyOf(media.key, keys), eq(media.uploadedBy, uploader.id)))
+    .returning();
   const byKey = new Map(rows.map((row) => [row.key, row]));
   return keys.map((key) => {
     const row = byKey.get(key);

@@ -14,6 +14,8 @@ export const media = pgTable(
     imageType: text(),
     /** Whether the stored image has no metadata and opens in any browser. */
     clean: boolean().notNull().default(false),
+    /** Once a file has belonged to something, having uploaded it no longer opens it. */
+    attached: boolean().notNull().default(false),
     createdAt: instant().notNull().default(NOW),
   },
   (table) => [index().on(table.createdAt)],

@@ -106,3 +106,45 @@ test('a discarded capture is erased after a day, and an unfinished one is kept',
     true,
   ]);
 });
+
+test('one person shot twice in a run is caught, and becomes a duplicate once the first is saved', async () => {
+  const { member } = await addOffice(server);
+  const form = { batchId: randomUUID() };
+  const [first, other, second] = [
+    await capture(member, samplePhoto(), form),
+    await capture(member, samplePhoto('trading'), form),
+    await capture(member, samplePhoto(), form),
+  ];
+  expect([first, other, second].map(({ repeatOfId }) => repeatOfId)).toEqual([null, null, first.id]);
+
+  const card = await member.api.cards.create({
+    ...first.fields,
+    captureId: first.id,
+    source: 'camera',
+    shareScope: 'team',
+  });
+  expect((await member.api.captures.list({})).items).toMatchObject([
+    { state: 'saved', cardId: card.id },
+    { duplicates: [] },
+    { repeatOfId: null, duplicates: [{ id: card.id, reasons: ['mobile', 'email', 'nameAndCompany'] }] },
+  ]);
+});
+
+test('a capture that asked for a locked match stays in the queue and shows the answer', async () => {
+  const { member, outsider } = await addOffice(server);
+  const card = await outsider.api.cards.create({
+    name: '함 과장',
+    mobile: '010-4025-7294',
+    source: 'manual',
+    shareScope: 'private',
+  });
+  const { id, duplicates } = await capture(member);
+  expect(duplicates).toEqual([
+    { id: card.id, locked: true, name: '함 과장', companyName: '', requested: false, reasons: [] },
+  ]);
+
+  const request = await member.api.shareRequests.create({ id: card.id, captureId: id });
+  expect(await member.api.captures.get({ id })).toMatchObject({ state: 'review', shareRequest: 'open' });
+  await outsider.api.shareRequests.decide({ id: request.id, state: 'refused' });
+  expect(await member.api.captures.get({ id })).toMatchObject({ state: 'review', shareRequest: 'refused' });
+});

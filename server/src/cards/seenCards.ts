@@ -1,0 +1,106 @@
+import { ApiError } from '@inyeon/contract';
+import type { Card, SeenCard } from '@inyeon/contract';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
+import { users } from '../company/tables';
+import type { Queries } from '../db/database';
+import { found, isAnyOf } from '../db/queries';
+import { bookmarks, cardShares, cards, shareRequests } from './tables';
+import type { CardRow } from './tables';
+import { existsFor, seenInFull } from './visibility';
+import type { MemberViewer, Viewer } from './visibility';
+
+const { fullText, openText, fieldTimes, ...STORED } = getTableColumns(cards);
+
+type Stored = Pick<CardRow, keyof typeof STORED>;
+
+export interface ViewedRow extends Stored {
+  ownerName: string;
+  visible: boolean;
+  sharedWith: string[];
+  bookmarked: boolean;
+  requested: boolean;
+}
+
+const idOf = (viewer: Viewer): string | null => ('id' in viewer ? viewer.id : null);
+
+/** Rows of the viewer's company with what decides their form. They leave the server only through `present`. */
+export function selectViewed(
+  db: Queries,
+  viewer: Viewer,
+  where: SQL | undefined,
+  orderBy: SQL[] = [],
+): Promise<ViewedRow[]> {
+  const me = idOf(viewer);
+  return db
+    .select({
+      ...STORED,
+      ownerName: users.name,
+      visible: sql<boolean>`${seenInFull(viewer)}`,
+      sharedWith: sql<
+        string[]
+      >`array(select ${cardShares.userId} from ${cardShares} where ${eq(cardShares.cardId, cards.id)})`,
+      bookmarked: sql<boolean>`exists (select from ${bookmarks} where ${eq(bookmarks.cardId, cards.id)} and ${bookmarks.userId} = ${me})`,
+      requested: sql<boolean>`exists (select from ${shareRequests}
+        where ${eq(shareRequests.cardId, cards.id)} and ${shareRequests.requesterId} = ${me} and ${shareRequests.state} = 'open')`,
+    })
+    .from(cards)
+    .innerJoin(users, eq(users.id, cards.ownerId))
+    .where(and(eq(users.companyId, viewer.companyId), where))
+    .orderBy(...orderBy);
+}
+
+/** The one way from a row to its full or locked form. */
+export function present(viewer: Viewer, row: ViewedRow): SeenCard {
+  if (!row.visible)
+    return {
+      id: row.id,
+      locked: true,
+      name: row.name,
+      companyName: row.companyName,
+      requested: row.requested,
+    };
+  const me = idOf(viewer);
+  const mine = row.ownerId === me;
+  return {
+    ...row,
+    locked: false,
+    photoKey: mine ? row.photoKey : null,
+    inMyBook: mine ? row.inOwnersBook : row.bookmarked || row.sharedWith.some((id) => id === me),
+  };
+}
+
+/** In the order of `ids`, without those that are deleted or missing. */
+export async function findCards(db: Queries, viewer: Viewer, ids: string[]): Promise<SeenCard[]> {
+  if (ids.length === 0) return [];
+  const rows = new Map((await selectViewed(db, viewer, isAnyOf(cards.id, ids))).map((row) => [row.id, row]));
+  return ids.flatMap((id) => {
+    const row = rows.get(id);
+    return row && !row.deletedAt ? present(viewer, row) : [];
+  });
+}
+
+/** The reply to a write by the card's owner, even if that write deleted it. */
+export async function findOwnCard(db: Queries, owner: MemberViewer, id: string): Promise<Card> {
+  const rows = await selectViewed(db, owner, eq(cards.id, id));
+  return present(owner, found(rows.filter(({ ownerId }) => ownerId === owner.id))) as Card;
+}
+
+/** Only the owner edits, shares or deletes. */
+export async function requireOwned(db: Queries, member: MemberViewer, ids: string[]): Promise<CardRow[]> {
+  const rows = await db
+    .select()
+    .from(cards)
+    .where(and(isAnyOf(cards.id, ids), existsFor(member)));
+  if (rows.length < new Set(ids).size) throw new ApiError('not_found');
+  if (rows.some(({ ownerId }) => ownerId !== member.id)) throw new ApiError('not_owner');
+  return rows;
+}
+
+/** The part of a selection that the member owns; an action on several cards passes over the rest. */
+export function findOwned(db: Queries, member: MemberViewer, ids: string[]): Promise<CardRow[]> {
+  return db
+    .select()
+    .from(cards)
+    .where(and(isAnyOf(cards.id, ids), eq(cards.ownerId, member.id), existsFor(member)));
+}
