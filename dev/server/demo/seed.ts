@@ -1,5 +1,6 @@
 import type { Database } from '@inyeon/server/db/database';
 import { findOpenCompany } from '@inyeon/server/entry/membership';
+import { seedCards } from './cards';
 import { DEMO_COMPANY, DEMO_STAFF, joinDemo } from './staff';
 import type { Demo } from './staff';
 import { seedTeams } from './teams';
@@ -13,4 +14,5 @@ export async function seedDemoOnce(db: Database, url: string): Promise<void> {
   const demo: Demo = { db, url, staff: Object.fromEntries(joined) };
 
   await seedTeams(demo);
+  await seedCards(demo);
 }
