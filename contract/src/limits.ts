@@ -11,6 +11,7 @@ export const LIMITS = {
   tagLength: 50,
   importContacts: 20_000,
   batchPhotos: 100,
+  attachmentsPerPost: 20,
   recognitionsPerHour: 1_000,
   codeSeconds: 180,
   codeAttempts: 5,

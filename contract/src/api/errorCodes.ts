@@ -49,6 +49,7 @@ export const ERRORS = {
   already_decided: [409, 'This request has already been answered'],
   not_a_vcard: [415, 'The file holds no vCard contacts'],
   too_many_contacts: [413, `An import may hold ${LIMITS.importContacts} contacts at most`],
+  images_only: [422, 'An anonymous post can attach only images'],
   mail_failed: [503, 'The e-mail could not be sent'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
 
