@@ -1,7 +1,8 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { openDatabase } from '@inyeon/server/db/database';
 import { createLog } from '@inyeon/server/log';
 import { TYPESCRIPT_FLAGS } from '@inyeon/server/typescriptFlags';
@@ -20,20 +21,27 @@ const DEFAULTS = {
   TAX_REGISTRY_URL: 'about:blank',
 };
 
+const COMMAND = [...TYPESCRIPT_FLAGS, pathOf('../../server/src/main.ts')];
+const environment = (settings: Record<string, string>) => ({ ...process.env, ...DEFAULTS, ...settings });
+
+/** Gives the exit code and output of a start that is expected to fail. */
+export const runFailingServer = (settings: Record<string, string>) =>
+  promisify(execFile)(process.execPath, COMMAND, { env: environment(settings) }).catch((failure) => failure);
+
 /** The production entry point in a process of its own, as `npm start` runs it. */
 export async function startServerProcess(settings: Record<string, string>) {
-  const child = spawn(process.execPath, [...TYPESCRIPT_FLAGS, pathOf('../../server/src/main.ts')], {
-    env: { ...process.env, ...DEFAULTS, ...settings },
+  const child = spawn(process.execPath, COMMAND, {
+    env: environment(settings),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const exitCode = once(child, 'exit').then(([code]) => code);
   const output: string[] = [];
   const port = await new Promise<number>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       output.push(line);
       if (line.includes('"msg":"ready"')) resolve(JSON.parse(line).port);
     });
-    void exited.then(() => reject(new Error('The server ended before it was ready')));
+    void exitCode.then(() => reject(new Error('The server ended before it was ready')));
   });
 
   return {
@@ -41,10 +49,10 @@ export async function startServerProcess(settings: Record<string, string>) {
     port,
     pid: child.pid as number,
     output,
-    /** Gives the exit code. */
-    async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+    exitCode,
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
-      return (await exited)[0];
+      await exitCode;
     },
   };
 }
