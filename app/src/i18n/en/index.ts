@@ -9,10 +9,12 @@ import { cardForm } from './cardForm';
 import { common } from './common';
 import { contacts } from './contacts';
 import { directory } from './directory';
+import { duplicates } from './duplicates';
 import { entry } from './entry';
 import { errors } from './errors';
 import { forms } from './forms';
 import { home } from './home';
+import { importContacts } from './importContacts';
 import { me } from './me';
 import { myCard } from './myCard';
 import { navigation } from './navigation';
@@ -32,10 +34,12 @@ export const en = {
   common,
   contacts,
   directory,
+  duplicates,
   entry,
   errors,
   forms,
   home,
+  importContacts,
   me,
   myCard,
   navigation,

@@ -1,3 +1,46 @@
 import type { Messages } from '../ko';
 
-export const sharing: Messages['sharing'] = {};
+export const sharing: Messages['sharing'] = {
+  label: 'Share with',
+  title: 'Who should see this card?',
+  about: {
+    private: 'Not shared',
+    lead: 'Me and my lead {{lead}}',
+    ownLead: 'You are the lead, so only you',
+    team: 'Everyone in {{team}}',
+    company: 'Everyone at {{company}}',
+    custom: 'Pick people one by one',
+  },
+  unavailable: { no_team: 'You are not in a team yet', no_lead: 'Your team has no lead yet' },
+  confirm: {
+    private: 'Keep it private',
+    lead: 'Share with my lead',
+    team: 'Share with my team',
+    company: 'Share with the company',
+    custom: 'Share with these people',
+  },
+  audience_one: '{{count, number}} person will see this card',
+  audience_other: '{{count, number}} people will see this card',
+  me: 'Me',
+  named: 'Added',
+  addPeople: 'Add people',
+  editPeople: 'Add or remove',
+  othersSee: 'Other staff see only the name and company. Admins can see everything.',
+  everyoneSees: 'Staff who join later will see it too.',
+  clear: {
+    title: 'Make this card private?',
+    body_one: 'The person you added will be taken off its share list.',
+    body_other: 'The {{count, number}} people you added will be taken off its share list.',
+    confirm: 'Empty the list',
+  },
+  picker: {
+    title: 'Choose people',
+    search: 'Search by name, team or number',
+    everyone: 'Everyone',
+    noTeam: 'No team',
+    done_one: 'Choose {{count, number}} person',
+    done_other: 'Choose {{count, number}} people',
+    doneWithNobody: 'Choose nobody',
+    nobody: 'There is nobody to choose yet. Colleagues appear here once they join and are approved.',
+  },
+};

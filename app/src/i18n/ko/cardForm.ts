@@ -1,1 +1,28 @@
-export const cardForm = {};
+export const cardForm = {
+  nameRequired: '이름이나 회사 중 하나는 적어 주세요.',
+  tooLong: '{{limit, number}}자까지 적을 수 있어요.',
+  unsureHint: '흐리게 읽힌 글자가 있어요. 사진과 비교해 주세요.',
+  invalidHint: {
+    phone: '전화번호 형식이 아니에요. 그대로 두면 적힌 대로 저장돼요.',
+    email: '이메일 형식이 아니에요. 그대로 두면 적힌 대로 저장돼요.',
+    web: '웹 주소 형식이 아니에요. 그대로 두면 적힌 대로 저장돼요.',
+  },
+  leftover: '‘{{text}}’ 부분은 저장할 때 메모로 옮겨져요.',
+  memoPlaceholder: '만난 곳, 나눈 이야기',
+  tagPlaceholder: '전시회, 협력사',
+  addTag: '{{tag}} 태그 붙이기',
+  tagLimit: '태그는 {{length}}자 이내로 {{most}}개까지 붙일 수 있어요.',
+  unused: {
+    title: '명함에 남은 글자예요.',
+    hint: '눌러서 칸이나 메모에 넣어요.',
+    where: '어느 칸에 넣을까요?',
+  },
+  image: { label: '명함 사진', enlarge: '명함 사진 크게 보기', zoomIn: '확대', zoomOut: '축소' },
+  saved: '{{name}} 명함을 저장했어요',
+  updated: '{{name}} 명함을 수정했어요',
+  queued: '기기에 보관했어요. 연결되면 자동으로 보내요.',
+  notKept: '기기에 저장하지 못했어요',
+  notKeptHint: '적은 내용은 그대로 있어요. 저장 공간을 비우고 다시 시도해 주세요.',
+  view: '보기',
+  draftRestored: '작성하던 내용을 불러왔어요.',
+};

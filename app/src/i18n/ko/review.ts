@@ -1,1 +1,32 @@
-export const review = {};
+export const review = {
+  title: '명함 확인',
+  titleInRun: '명함 확인 {{position}}/{{total}}',
+  manualTitle: '직접 입력',
+  editTitle: '명함 수정',
+  unsentTitle: '확인이 필요한 명함',
+  retake: '다시 찍기',
+  skip: '건너뛰기',
+  inMyBook: '내 명함첩에 저장',
+  toContacts: '연락처에 저장',
+  saveAndNext: '저장하고 다음',
+  saveToContactsOnly: '연락처에만 저장',
+  nowhere: '저장할 곳이 없어요. 내 명함첩에 저장을 켜거나 공유 범위를 넓혀 주세요.',
+  discard: {
+    action: '이 명함 버리기',
+    title: '저장하지 않고 버릴까요?',
+    body: '저장하지 않은 사진과 내용이 사라져요.',
+    confirm: '버리기',
+  },
+  repeat: '같은 사람의 명함을 앞에서도 찍었어요.',
+  request: {
+    open: '공유를 요청했어요. 답이 올 때까지 이 사진은 대기열에 남아요.',
+    approved: '공유 요청이 승인됐어요. 이제 기존 명함을 함께 쓸 수 있어요.',
+    refused: '공유 요청이 거절됐어요. 새로 저장하거나 버릴 수 있어요.',
+  },
+  finished: {
+    title: '이미 처리한 명함이에요',
+    body: '저장한 명함은 명함첩에서 찾을 수 있어요.',
+    action: '명함첩 열기',
+  },
+  notOwner: { title: '수정할 수 없는 명함이에요', body: '명함은 등록한 사람만 수정할 수 있어요.' },
+};

@@ -1,0 +1,45 @@
+import type { Messages } from '../ko';
+
+export const importContacts: Messages['importContacts'] = {
+  title: 'Import contacts',
+  access: {
+    title: 'Turn contacts into cards',
+    body: 'Allow access to your contacts. Only the people you choose are uploaded.',
+  },
+  file: {
+    title: 'Import a contact file',
+    body: 'Choose a .vcf file exported from a phone, Google or Outlook.',
+    pick: 'Choose a .vcf file',
+    short: '.vcf file',
+  },
+  empty: {
+    title: 'There are no contacts to import',
+    body: 'You can also import a .vcf file from another app.',
+  },
+  unreadable: { title: 'Your contacts could not be read', body: 'Try again, or import a .vcf file.' },
+  search: 'Search by name, company or number',
+  selectAll: 'Select all',
+  selectFound: 'Select all results',
+  limited: 'Only the contacts that you have allowed are shown.',
+  allowMore: 'Choose more',
+  notice: 'Even on private cards, colleagues can see names and companies.',
+  start_one: 'Import {{count, number}} contact',
+  start_other: 'Import {{count, number}} contacts',
+  chooseFirst: 'Choose whom to import',
+  tooMany: 'Up to {{limit, number}} at a time',
+  sending: 'Importing',
+  interrupted: 'The import stopped part-way. Carrying on saves nobody twice.',
+  resume: 'Carry on',
+  created: 'Added',
+  duplicates: 'Duplicate',
+  failed: 'Failed',
+  duplicatesHint: 'Duplicates were not imported. Tap one to settle it.',
+  settled: 'Settled',
+  noName: 'No name',
+  entry: 'Contact {{number}}',
+  reasons: {
+    name_required: 'It has no name or company',
+    too_long: 'One of its details is too long',
+    unreadable: 'It could not be read from the file',
+  },
+};
