@@ -1,6 +1,7 @@
 import { deviceServices, startApp } from '@inyeon/app';
 import { WIDTHS } from '@inyeon/app/theme/tokens';
 import { Dimensions, Platform } from 'react-native';
+import { createAddressBook } from './addressBook';
 import { sampleCards } from './sampleCards';
 import { serverUrl } from './serverUrl';
 import { TestLogins } from './TestLogins';
@@ -10,6 +11,7 @@ const asPhone = Platform.OS !== 'web' || Dimensions.get('window').width < WIDTHS
 
 startApp({
   ...deviceServices(serverUrl),
+  ...(asPhone && Platform.OS === 'web' && { contacts: createAddressBook() }),
   canCapture: asPhone,
   sampleCards,
   EntryAid: TestLogins,

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { deviceTransport } from './api/deviceTransport';
+import { deviceContacts } from './contacts/deviceContacts';
 import type { Services } from './services';
 import { deviceTokenStore } from './session/tokenStore';
 
@@ -19,6 +20,7 @@ export function deviceServices(serverUrl = configuredServerUrl()): Services {
     transport: deviceTransport,
     tokenStore: deviceTokenStore,
     push: null,
+    contacts: deviceContacts,
     canCapture: Platform.OS !== 'web',
     sampleCards: [],
   };

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { ComponentType } from 'react';
 import type { Transport } from './api/transport';
+import type { PhoneContacts } from './contacts/phoneContacts';
 import { provided } from './provided';
 import type { PushChannel } from './push/pushChannel';
 import type { TokenStore } from './session/tokenStore';
@@ -19,6 +20,7 @@ export interface Services {
   transport: Transport;
   tokenStore: TokenStore;
   push: PushChannel | null;
+  contacts: PhoneContacts;
   canCapture: boolean;
   /** Photos that Capture offers beside the gallery. */
   sampleCards: { name: string; uri: string }[];
