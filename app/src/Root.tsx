@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { DeviceScope } from './DeviceScope';
 import { EntryFlow } from './features/entry/EntryFlow';
 import { MemberLayout } from './navigation/MemberLayout';
+import { OutboxProvider } from './services/outbox/OutboxProvider';
 import { MemberScope } from './services/session/MemberScope';
 import { isMember } from './services/session/useMe';
 import { useSessionState } from './services/session/useSession';
@@ -20,7 +21,9 @@ function Gate(): ReactNode {
   if (!isMember(me)) return <EntryFlow />;
   return (
     <MemberScope key={me.user.id} me={me}>
-      <MemberLayout />
+      <OutboxProvider>
+        <MemberLayout />
+      </OutboxProvider>
     </MemberScope>
   );
 }

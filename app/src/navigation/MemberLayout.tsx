@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { OfflineBanner } from '../features/offline/OfflineBanner';
 import { usePalette } from '../theme/ThemeScope';
 import { useIsWide } from '../theme/useLayout';
 import { SideNav } from './SideNav';
@@ -12,13 +13,15 @@ export function MemberLayout(): ReactNode {
     <View className="flex-1 flex-row bg-canvas">
       {wide && <SideNav />}
       <View role="main" className="flex-1">
-        <Stack
-          screenOptions={({ route }) => ({
-            headerShown: false,
-            contentStyle: { backgroundColor: canvas },
-            animation: route.name === 'capture' ? 'fade_from_bottom' : 'default',
-          })}
-        />
+        <OfflineBanner>
+          <Stack
+            screenOptions={({ route }) => ({
+              headerShown: false,
+              contentStyle: { backgroundColor: canvas },
+              animation: route.name === 'capture' ? 'fade_from_bottom' : 'default',
+            })}
+          />
+        </OfflineBanner>
       </View>
     </View>
   );

@@ -10,13 +10,14 @@ import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { useSheet } from '../../ui/useSheet';
+import { useSignOutWarning } from '../offline/hooks';
 import { useDeleteAccount, useSignOut } from './accountActions';
 
 export function AccountSection(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const [closing, showClosing] = useSheet();
-  const signOut = useSignOut();
+  const signOut = useSignOut(useSignOutWarning());
   const deletion = useDeleteAccount(showClosing);
 
   function exportFirst(): void {

@@ -113,6 +113,11 @@ export class Outbox {
     this.advance();
   }
 
+  /** What the device holds now, which in a browser includes the work of other tabs. */
+  stored(): OutboxItem[] {
+    return this.parts.storage.load();
+  }
+
   /** Tells of each reply before its item leaves the list, so that a screen never shows neither. */
   onSent(listener: (delivery: Delivery) => void): () => void {
     this.listeners.add(listener);

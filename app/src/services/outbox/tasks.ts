@@ -57,3 +57,7 @@ export const isCardTask = <T extends Task>(task: T): task is Extract<T, { kind: 
 
 export const captureIdOf = (task: Task): string | undefined =>
   isCardTask(task) ? task.input.captureId : task.input.id;
+
+/** A save or edit that the server refused. A refused photo shows as a failed capture instead. */
+export const needsAttention = (item: OutboxItem): item is ItemOf<'save' | 'edit'> =>
+  isCardTask(item) && item.refusal !== null;
