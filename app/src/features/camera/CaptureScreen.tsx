@@ -1,0 +1,28 @@
+import { Redirect, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useServices } from '../../services/services';
+import { ThemeScope } from '../../theme/ThemeScope';
+import { LiveCamera } from './LiveCamera';
+import { WithoutCamera } from './WithoutCamera';
+import { useCameraAccess } from './useCameraAccess';
+
+export function CaptureScreen(): ReactNode {
+  const focused = useIsFocused();
+  if (!useServices().canCapture) return <Redirect href="/queue" />;
+  return (
+    <ThemeScope scheme="dark">
+      {focused && <StatusBar style="light" />}
+      <CameraIfAllowed />
+    </ThemeScope>
+  );
+}
+
+function CameraIfAllowed(): ReactNode {
+  const { access, ask, markBroken } = useCameraAccess();
+  return access === 'granted' ? (
+    <LiveCamera onBroken={markBroken} />
+  ) : (
+    <WithoutCamera access={access} onAsk={ask} />
+  );
+}
