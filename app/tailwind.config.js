@@ -1,4 +1,3 @@
-const { hairlineWidth } = require('nativewind/theme');
 const { FONT_FAMILIES, PALETTES, TYPE_SCALE, WIDTHS } = require('./src/theme/tokens');
 
 const mapValues = (table, change) =>
@@ -19,6 +18,6 @@ module.exports = {
     fontFamily: mapValues(FONT_FAMILIES, (family) => [family, 'system-ui', 'sans-serif']),
     fontSize: mapValues(TYPE_SCALE, ({ size, line }) => [`${size}px`, `${line}px`]),
     borderRadius: { none: '0', DEFAULT: '2px', panel: '4px', row: '12px', sheet: '16px', full: '9999px' },
-    extend: { borderWidth: { hairline: hairlineWidth() }, maxWidth: { page: `${WIDTHS.page}px` } },
+    extend: { borderWidth: { hairline: '0.5px' }, maxWidth: { page: `${WIDTHS.page}px` } },
   },
 };

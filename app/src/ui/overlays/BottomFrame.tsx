@@ -47,6 +47,8 @@ export function BottomFrame({ open, tall, onClose, children }: BottomFrameProps)
     >
       <BottomSheet
         ref={sheet}
+        // Unclipped: a browser would scroll a clipping box to reach the focus while the sheet slides in.
+        detached
         enablePanDownToClose
         enableContentPanningGesture={false}
         enableOverDrag={false}
