@@ -79,5 +79,9 @@ export const errors: Messages['errors'] = {
     title: 'There are too many contacts',
     hint: 'Import {{importContacts, number}} or fewer at a time.',
   },
+  images_only: {
+    title: 'An anonymous post can attach only photos',
+    hint: 'Remove documents and cards, which could tell who wrote it.',
+  },
   mail_failed: { title: 'The e-mail was not sent', hint: 'Check the address and try again in a moment.' },
 };

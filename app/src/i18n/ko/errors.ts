@@ -82,5 +82,9 @@ export const errors = {
     title: '연락처가 너무 많아요',
     hint: '{{importContacts, number}}개 이하로 나누어 가져와 주세요.',
   },
+  images_only: {
+    title: '익명 글에는 사진만 첨부할 수 있어요',
+    hint: '문서와 명함은 글쓴이를 드러낼 수 있으니 빼 주세요.',
+  },
   mail_failed: { title: '이메일을 보내지 못했어요', hint: '주소를 확인하고 잠시 후 다시 시도해 주세요.' },
 } satisfies Record<ErrorCode, { title: string; hint: string }>;
