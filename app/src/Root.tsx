@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { DeviceScope } from './DeviceScope';
 import { EntryFlow } from './features/entry/EntryFlow';
 import { MemberLayout } from './navigation/MemberLayout';
+import { CardCacheProvider } from './services/cards/CardCacheProvider';
 import { OutboxProvider } from './services/outbox/OutboxProvider';
 import { MemberScope } from './services/session/MemberScope';
 import { isMember } from './services/session/useMe';
@@ -22,7 +23,9 @@ function Gate(): ReactNode {
   return (
     <MemberScope key={me.user.id} me={me}>
       <OutboxProvider>
-        <MemberLayout />
+        <CardCacheProvider>
+          <MemberLayout />
+        </CardCacheProvider>
       </OutboxProvider>
     </MemberScope>
   );
