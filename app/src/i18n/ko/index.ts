@@ -18,8 +18,10 @@ import { importContacts } from './importContacts';
 import { me } from './me';
 import { myCard } from './myCard';
 import { navigation } from './navigation';
+import { points } from './points';
 import { review } from './review';
 import { send } from './send';
+import { shareRequests } from './shareRequests';
 import { sharing } from './sharing';
 
 export const ko = {
@@ -43,8 +45,10 @@ export const ko = {
   me,
   myCard,
   navigation,
+  points,
   review,
   send,
+  shareRequests,
   sharing,
 };
 

@@ -1,1 +1,24 @@
-export const send = {};
+export const send = {
+  title: '명함 보내기',
+  fields: '보낼 항목',
+  preview: '미리 보기',
+  noMemo: '메모는 보내지 않아요.',
+  imageShowsAll: '이미지에는 명함에 인쇄된 내용이 모두 보여요.',
+  way: {
+    sms: '문자',
+    messenger: '메신저',
+    copy: '텍스트 복사',
+    image: '이미지',
+    vcard: '연락처 파일',
+    email: '이메일',
+  },
+  recipient: '받는 사람 이메일',
+  notAnAddress: 'name@example.com처럼 주소 하나만 적어 주세요.',
+  didYouMean: '주소를 이렇게 고쳤어요. 맞으면 다시 보내 주세요.',
+  sendEmail: '이메일 보내기',
+  otherWays: '다른 방법',
+  emailed: '{{to}} 주소로 보냈어요',
+  copied: '복사했어요',
+  failed: '보내지 못했어요',
+  failedHint: '다른 방법으로 보내 보세요.',
+};

@@ -1,0 +1,13 @@
+import type { Messages } from '../ko';
+
+export const points: Messages['points'] = {
+  title: 'My points',
+  balance: 'Balance',
+  rate: 'Each card that is new to the company earns {{points}}.',
+  noRate: 'Your company gives no points at present.',
+  ledger: 'Ledger',
+  credited: 'New card',
+  reversed: 'Card deleted',
+  unnamedCard: 'Deleted card',
+  empty: 'No points yet',
+};

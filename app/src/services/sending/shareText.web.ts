@@ -1,0 +1,2 @@
+// A PC's messengers take text from the clipboard.
+export { copyText as shareText } from './copyText';
