@@ -48,10 +48,13 @@ const workFirst = (values: LabelledValue[] = []): LabelledValue[] =>
 
 /** Phones label every new number "mobile", so the number's own type outranks that label. */
 function fieldFor({ value, label }: LabelledValue): PhoneField {
+  const saysMobile = /cell|mobile|iphone|휴대/i.test(label ?? '');
   if (/fax|팩스/i.test(label ?? '')) return 'fax';
+  // Parsing is the slow part of a large import, and no Korean mobile number begins like this.
+  if (/^0[2-8]/.test(value) && !saysMobile) return 'phone';
   const phone = parsePhone(value);
   const typeIsKnown = phone && (phone.kind !== 'other' || phone.e164.startsWith('+82'));
-  const isMobile = typeIsKnown ? phone.kind === 'mobile' : /cell|mobile|iphone|휴대/i.test(label ?? '');
+  const isMobile = typeIsKnown ? phone.kind === 'mobile' : saysMobile;
   return isMobile ? 'mobile' : 'phone';
 }
 

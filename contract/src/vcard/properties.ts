@@ -5,18 +5,13 @@ import { decode as decodeQuotedPrintable } from 'libqp';
 
 export interface Property {
   name: string;
-  /** Its types, such as "work,fax". */
+  /** Its parameters as written, such as ";WORK;FAX". */
   label: string;
   /** The components of N, ORG and ADR; the one value of any other property. */
   parts: string[];
 }
 
-type JCardProperty = [
-  name: string,
-  parameters: { type?: string | string[] },
-  valueType: string,
-  value: string | string[],
-];
+type JCardProperty = [name: string, parameters: unknown, valueType: string, value: string | string[]];
 
 const TEXT = { defaultType: 'text' };
 const STRUCTURED = { ...TEXT, structuredValue: ';' };
@@ -59,6 +54,7 @@ function unfold(lines: string[]): string[] {
 }
 
 function decodeValue(written: string, parameters: string): string {
+  if (!/[=\x80-\xff]/.test(written)) return written;
   const bytes = QUOTED_PRINTABLE.test(parameters)
     ? decodeQuotedPrintable(written)
     : Buffer.from(written, 'latin1');
@@ -67,27 +63,26 @@ function decodeValue(written: string, parameters: string): string {
   return iconv.decode(bytes, charset);
 }
 
-/** ical.js reads version 3.0 strictly, so 2.1's bare types and plain backslashes, and Apple's `\:`, are rewritten. */
-function parseProperty(line: string, isVersion2: boolean): Property[] {
+/** ical.js reads version 3.0 strictly, so 2.1's plain backslashes and Apple's `\:` are rewritten. */
+function parseProperty(line: string, isVersion2: boolean): Property | null {
   const [, name, parameters = '', written = ''] = WANTED.exec(line) ?? [];
-  if (!name) return [];
+  if (!name) return null;
   const text = decodeValue(written, parameters).replaceAll(BACKSLASH, '');
   const escaped = isVersion2
     ? text.replace(/\\(?!;)/g, BACKSLASH)
     : text.replaceAll('\\\\', BACKSLASH).replace(/\\(?=[:"])/g, '');
-  const typed = parameters
-    .replace(/;(?:VALUE|ENCODING)=[^;]*/gi, '')
-    .replace(/;(?=[\w-]*(?:;|$))/g, ';TYPE=');
-  const [key, { type = '' }, , value] = ICAL.parse.property(
-    `${name}${typed}:${escaped}`,
-    DESIGN,
-  ) as JCardProperty;
-  const parts = [value].flat().map((part) => part.replaceAll(BACKSLASH, '\\').replace(/\r\n?/g, '\n'));
-  return [{ name: key, label: String(type), parts }];
+
+  const [key, , , value] = ICAL.parse.property(`${name}:${escaped}`, DESIGN) as JCardProperty;
+  const parts = (Array.isArray(value) ? value : [value]).map((part) =>
+    part.replaceAll(BACKSLASH, '\\').replace(/\r\n?/g, '\n'),
+  );
+  return { name: key, label: parameters, parts };
 }
 
 /** The properties that a card has a place for. `lines` hold one byte in each character. Throws if one is unreadable. */
 export function readProperties(lines: string[]): Property[] {
   const isVersion2 = lines.some((line) => /^VERSION: ?2/i.test(line));
-  return unfold(lines).flatMap((line) => parseProperty(line, isVersion2));
+  return unfold(lines)
+    .map((line) => parseProperty(line, isVersion2))
+    .filter((property) => property !== null);
 }

@@ -42,7 +42,7 @@ const LATIN: Record<AddressPart, RegExp> = {
       '- ?(?:ro|daero|gil|dong|ri|chome)\\b|[a-z]daero\\b',
       '(?:stra(?:ss|ß|b)e|str\\.?|weg|platz|allee|gasse|ring|damm|ufer|straat|laan|gracht|gatan) ?\\d',
       '\\d(?:丁目|号)',
-      '^\\d{1,4}[a-z]?,? [a-z]{3,} [a-z]{2}|[a-z]{3}\\.? \\d{1,3}[a-z]?[, |·]+(?:[a-z]{1,2}-)?\\d{4,5} [a-z]',
+      '^\\d{1,4}[a-z]?,? [a-z]{3,} [a-z]{2}|^\\d{5} [a-z]{3,} [a-z]{3,}[,.] .* [a-z]{2}\\b|[a-z]{3}\\.? \\d{1,3}[a-z]?[, |·]+(?:[a-z]{1,2}-)?\\d{4,5} [a-z]',
     ].join('|'),
     'i',
   ),

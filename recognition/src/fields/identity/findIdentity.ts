@@ -4,7 +4,8 @@ import { type Piece, replaceIn } from '../layout/pieces';
 import { dictionaryOf, repairLatinWords } from '../spelling/latinWords';
 import { respell } from '../spelling/syllables';
 import { LATIN_LINE_OF_WORK, LATIN_UNIT, LINE_OF_WORK_WORDS } from '../vocabulary/departments';
-import { INSTITUTION_WORDS, LATIN_INSTITUTION, LATIN_TRADE } from '../vocabulary/organisations';
+import { INSTITUTION_WORDS, LATIN_INSTITUTION, LATIN_TRADE, TRADE_WORDS } from '../vocabulary/organisations';
+import { PROVINCE_WORDS } from '../vocabulary/places';
 import { LATIN_TITLE, LATIN_TITLE_MODIFIER, OCCUPATION_WORDS, RANK_WORDS } from '../vocabulary/titles';
 import { words } from '../vocabulary/words';
 import { chooseCompany } from './chooseCompany';
@@ -19,10 +20,12 @@ export interface Identity {
   rest: Piece[];
 }
 
-/** Words of two syllables are too like one another, and like names, to be guessed from one. */
 const KNOWN_WORDS = words(
-  `${RANK_WORDS} ${OCCUPATION_WORDS} ${INSTITUTION_WORDS} ${LINE_OF_WORK_WORDS} 주식회사 법무법인`,
-).filter((word) => word.length > 2);
+  `${RANK_WORDS} ${OCCUPATION_WORDS} ${INSTITUTION_WORDS} ${TRADE_WORDS} ${LINE_OF_WORK_WORDS} ${PROVINCE_WORDS} 주식회사 법무법인 한국 본부 센터 지점`,
+);
+/** A word of two syllables is easily a name, so it is guessed only once the name is out, and from fainter print. */
+const LONG_WORDS = KNOWN_WORDS.filter((word) => word.length > 2);
+const FAINT = 0.75;
 
 const LATIN_WORDS = dictionaryOf(
   [LATIN_TITLE, LATIN_TITLE_MODIFIER, LATIN_UNIT, LATIN_LINE_OF_WORK, LATIN_INSTITUTION, LATIN_TRADE].join(),
@@ -34,7 +37,7 @@ function repairAll(lines: Piece[]): Piece[] {
   // Capitals tell I from L, so a wordmark settles the same word in lower case.
   const capitals = dictionaryOf(lines.flatMap(({ text }) => text.match(/\b[A-Z]+\b/g) ?? []).join());
   return lines.map((line) =>
-    replaceIn(repairLatinWords(respell(line, KNOWN_WORDS), LATIN_WORDS, capitals), MISREAD_JU, () => '(주)'),
+    replaceIn(repairLatinWords(respell(line, LONG_WORDS), LATIN_WORDS, capitals), MISREAD_JU, () => '(주)'),
   );
 }
 
@@ -42,7 +45,7 @@ function repairAll(lines: Piece[]): Piece[] {
 export function findIdentity(asRead: Piece[], card: Surroundings): Identity {
   const { name, latinName, rest: lines } = chooseName(repairAll(asRead), card);
   const person = name?.pieces ?? [];
-  const parsed = lines.map((line) => ({ line, phrases: phrasesOf(line) }));
+  const parsed = lines.map((line) => ({ line, phrases: phrasesOf(respell(line, KNOWN_WORDS, FAINT)) }));
   const { company, rest } = chooseCompany(
     parsed.flatMap(({ phrases }) => phrases),
     person[0],

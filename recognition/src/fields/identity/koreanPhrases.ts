@@ -23,7 +23,7 @@ const IS_RANK = new RegExp(`^${RANK}$`);
 const HEAD_OF_UNIT = new RegExp(`(?<=\\S{2})${HEADED_UNIT}장$`);
 const IS_CREDENTIAL = new RegExp(`${KOREAN_CREDENTIAL}$`);
 const IS_DEPT = new RegExp(
-  `.${KOREAN_UNIT}(?<!아파트|카센터|이삿짐센터)$|^연구소$|${LINE_OF_WORK}[가-힣]{0,2} ?\\d* ?${LOOSE_KOREAN_UNIT}(?<!${INSTITUTION})$`,
+  `.${KOREAN_UNIT}(?<!아파트|카센터|이삿짐센터)$|^연구소$|${LINE_OF_WORK}[가-힣]{0,2} ?\\d* ?${LOOSE_KOREAN_UNIT}(?<!${INSTITUTION}|중점|전문점)$`,
 );
 const LOCAL_GOVERNMENT = `^(?:${PROVINCE}(?<=..[시도])|(?:${PROVINCE}(?<=..[시도]) ?)?${anyOf(DISTRICT_WORDS)})`;
 const IS_INSTITUTION = new RegExp(

@@ -1,5 +1,5 @@
 import { around, hasHangul, type Piece, slice } from '../layout/pieces';
-import { asKoreanName, asLatinName } from './nameShapes';
+import { asKoreanName, asLatinName, BUSINESS_WORD } from './nameShapes';
 import type { Phrase } from './phrase';
 import { phrasesOf } from './phrases';
 
@@ -57,6 +57,15 @@ function costOfCut(name: string, neighbour: Phrase | undefined, joint: string): 
   return costs[kind] + (joint ? 0 : 3);
 }
 
+/** Whether a capitalised word that is no business's stands right beside the stretch. */
+function leavesOutAWord(text: string, { start, end }: Stretch): boolean {
+  const neighbours = [
+    /[A-Z][A-Za-z]{3,} $/.exec(text.slice(0, start)),
+    /^ [A-Z][A-Za-z]{3,}/.exec(text.slice(end)),
+  ];
+  return neighbours.some((word) => word && !BUSINESS_WORD.test(word[0]));
+}
+
 /** Below this, no other evidence could make the letters a name. */
 const HOPELESS = -2;
 const LONGEST_LINE = 60;
@@ -80,6 +89,7 @@ export function nameCandidates(line: Piece): NameCandidate[] {
 
       const shape =
         ownShape -
+        Number(script === 'latin' && leavesOutAWord(text, { start, end })) * 2 -
         costOfCut(name, phrasesOf(slice(line, 0, start)).at(-1), before) -
         costOfCut(name, phrasesOf(slice(line, end))[0], after);
       if (shape < HOPELESS) return [];

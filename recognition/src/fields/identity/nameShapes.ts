@@ -30,7 +30,7 @@ const KNOWN_WORD = new RegExp(
   `^(?:${TITLE_MODIFIER}?${RANK}|${OCCUPATION}|${PROVINCE}|${anyOf(DISTRICT_WORDS)})$`,
 );
 const BUSINESS_ENDING = new RegExp(`(?:${INSTITUTION}|${TRADE}|${KOREAN_UNIT}|..${RANK})$`);
-const BUSINESS_WORD = new RegExp(
+export const BUSINESS_WORD = new RegExp(
   `\\b(?:${[LATIN_TITLE, LATIN_TITLE_MODIFIER, LATIN_UNIT, LATIN_LINE_OF_WORK, LATIN_INSTITUTION, LATIN_TRADE].join('|')}|the|and|of)\\b`,
   'i',
 );

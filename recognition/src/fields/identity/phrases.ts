@@ -11,6 +11,7 @@ const SEPARATOR = new RegExp(
     ',(?! ?(?:[Ll][Tt][Dd]|[Il][Nn][Cc]|LL[CP]|C[Oo]\\b))',
     '\\((?=[^)]{3,}|[^)유]{2}\\))|(?<=\\([^)]{3,}|\\([^)유]{2})\\)',
     '(?<=[가-힣]) ?(?=[一-鿿]{2})|(?<=[가-힣]{2})\\.(?=[가-힣]{2})',
+    '(?<=\\b[A-Z][a-z]{5,}|Dept)\\. (?=[A-Z][a-z]{3})',
     // A translation follows on the same line, where an abbreviation (AI 연구팀) would be part of the phrase.
     '(?<=[가-힣]{2}(?<!회사|법인)) (?=[A-Z][A-Za-z.,&-]* ?[A-Za-z .,&-]{3,}$)',
   ].join('|'),

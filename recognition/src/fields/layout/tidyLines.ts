@@ -11,6 +11,8 @@ const COLUMN_GAP = 2.6;
 const RULE_READ_AS_LETTER =
   /\u1175|(?<=[가-힣] ?)[Il](?= |[가-힣]{2})|(?<=[팀부실과장표] ?)1(?= ?[가-힣]{2})(?! ?(?:[팀부과실국]|본부|센터|파트|그룹|사업|공장|지[점사구]|.?[동로길가])(?!장$))/g;
 
+const DIGITS_READ_AS_HANGUL = /(?<=\d)이(?=[\d호])|(?<![가-힣])이(?=0\W{0,2}\d{4})/g;
+
 function withPlainCharacters(line: Piece): Piece {
   const replaced = mapCharacters(line, (character) => plain(character) || ' ');
   return mapCharacters(replaced, (character, index) =>
@@ -29,6 +31,7 @@ export function tidyLines(lines: Piece[]): Piece[] {
     .map(withPlainCharacters)
     .map(closeLetterSpacing)
     .map((line) => replaceIn(line, RULE_READ_AS_LETTER, () => '|'))
+    .map((line) => replaceIn(line, DIGITS_READ_AS_HANGUL, () => '01'))
     .flatMap((line) => splitAt(line, wideGaps(line, COLUMN_GAP)))
     .sort(inReadingOrder);
 }

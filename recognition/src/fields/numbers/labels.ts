@@ -8,7 +8,7 @@ const MEANINGS = new Map(
 );
 /** Any label, with the dots or spaces that may stand between its letters: H·P, C.P., 전 화. */
 const SPELLINGS = [...MEANINGS.keys()]
-  .map((word) => [...word].join(word.length === 2 ? '[ .·/]{0,2}' : '[ .·-]?'))
+  .map((word) => [...word].join(word.length === 2 ? '[ .·/-]{0,2}' : '[ .·-]?'))
   .join('|');
 const LAST_LABEL = new RegExp(`[([]?(?:(?<![a-z])|(?=fax|tel))(${SPELLINGS})(?: ?no)?[ .,:;·)\\]|_-]*$`, 'i');
 const TRAILING_LABEL = new RegExp(`^ ?(?:\\((${SPELLINGS})\\.?\\)|(${SPELLINGS})$)`, 'i');

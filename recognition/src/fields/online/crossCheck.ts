@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { best, type Finding, weigh } from '../evidence';
 import { type Piece, weakestReading } from '../layout/pieces';
-import { outlineOf } from '../spelling/latinWords';
+import { dictionaryOf, outlineOf } from '../spelling/latinWords';
 import { lettersExplainedBy } from '../spelling/romanisedNames';
 import { COMMONEST_MAIL_HOSTS, PUBLIC_MAIL_HOSTS } from '../vocabulary/domains';
 import { hostOf, ownerOf } from './hosts';
@@ -22,7 +22,9 @@ function speltAsPrinted(host: string, printedWords: string[]): string {
   if (printedWords.some((word) => owner.startsWith(word))) return host;
   for (const word of printedWords) {
     const starts = [owner.slice(0, word.length), owner.slice(0, word.length - 1)];
-    const start = starts.find((letters) => outlineOf(letters) === outlineOf(word));
+    const start = starts.find(
+      (letters) => distance(letters, word) < 3 && dictionaryOf(word).has(outlineOf(letters)),
+    );
     if (start) return host.replace(owner, word + owner.slice(start.length));
   }
   return host;
@@ -34,6 +36,8 @@ function trustIn(finding: Finding, printedWords: string[]): number {
     [printedWords.some((word) => ownerOf(host).startsWith(word)), 3],
     // Letters and dots get lost, and are seldom invented.
     [host.replaceAll('rn', 'm').length, 1],
+    // It may be the label of a web address.
+    [/^[wh]/.test(finding.value) && finding.value.startsWith(host), -2],
     [weakestReading(finding.pieces), 1],
     [/[a-z][01][a-z]|q(?!u)/.test(host), -1],
   ]);
@@ -60,8 +64,11 @@ const MISTAKEN_FOR: Record<string, string[]> = {
   i: ['l', 'j', 'ii', 'ij', 'ji', 'il', 'li'],
   l: ['i', 'j', 'll', 'il', 'li'],
   j: ['i', 'jj', 'ij', 'ji'],
-  o: ['oo'],
-  e: ['ee'],
+  o: ['oo', 'e', 'a'],
+  e: ['ee', 'c'],
+  c: ['e', 'o'],
+  n: ['h', 'm'],
+  h: ['n', 'b'],
   1: ['l', 'i'],
   0: ['o'],
   q: ['g'],

@@ -2,11 +2,12 @@ import { type Piece, replaceIn } from '../layout/pieces';
 
 /** In a sans-serif face 0 and O, and 1, l and I, differ only by the letters around them. */
 const REPAIRS: [RegExp, string][] = [
-  [/(?<=\b[A-Z]{2,})0(?![\d-]| \d[A-Z])|(?<=\b[A-Z]+)0(?=[A-Z]{2}|\.)|\b0(?=[a-z]{3})/g, 'O'],
+  [/(?<=\b[A-Z]{2,})0(?![\d-]| \d[A-Z])|(?<=\b[A-Z]+)0(?=[A-Z]{2}|\.)|\b0(?=[a-z]{3})|(?<=\bO)0$/g, 'O'],
   [/(?<=\b[A-Z]?[a-z]+)0(?=-?[a-z])|(?<=-[rd])0\b/g, 'o'],
   [/(?<=\b[A-Z]{1,2}\d[A-Z\d]? )O(?=[A-Z]{2}\b)|(?<=\d)O(?=[\d호층])|\bO(?=\d{2})/g, '0'],
   [/(?<=\b[A-Z])l\b(?! [A-Z][a-z]+$)|(?<=\b[A-Z]{2,})l(?![a-z])|\bl(?=[A-Z]+\b|n[cdfnstv])/g, 'I'],
   [/(?<=-)[gq][il1]{1,2}I?\b/g, 'gil'],
+  [/(?<=[a-z]-)o(?=,)/g, 'ro'],
   [/(?<=[sS]tra)B(?=e\b)/g, 'ß'],
   [/(?<=\b(?:[A-Z]{2,}|Head|Director))of\b/g, ' of'],
   [/(?<=(?<![\w&'./])[B-HJ-Z]) (?=[a-z]{4})/g, ''],
@@ -30,12 +31,16 @@ export type Dictionary = Map<string, string>;
 
 /** Takes its words from any text, such as a pattern. Short words are too easily taken for one another. */
 export function dictionaryOf(text: string): Dictionary {
-  return new Map(
-    text
-      .toLowerCase()
-      .match(/[a-z]{5,}/g)
-      ?.map((word) => [outlineOf(word), word]),
-  );
+  const known = text.toLowerCase().match(/[a-z]{5,}/g) ?? [];
+  // A long word is still itself when a letter inside it is lost.
+  const shortened = known
+    .filter((word) => word.length > 7)
+    .flatMap((word) =>
+      [...word.slice(3)].map(
+        (_, at) => [outlineOf(word.slice(0, at + 1) + word.slice(at + 2)), word] as const,
+      ),
+    );
+  return new Map([...shortened, ...known.map((word) => [outlineOf(word), word] as const)]);
 }
 
 function inCaseOf(printed: string, word: string): string {

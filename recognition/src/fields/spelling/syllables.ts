@@ -16,10 +16,10 @@ export function differByOneLetter(a: string, b: string): boolean {
 const WELL_READ = 0.9;
 
 /** The piece with each badly read syllable put right where one changed letter makes a known word. */
-export function respell(piece: Piece, vocabulary: string[]): Piece {
+export function respell(piece: Piece, vocabulary: string[], wellRead = WELL_READ): Piece {
   const { text } = piece;
   const characters = text.split('').map((read, index) => {
-    if ((piece.confidences[index] ?? 1) >= WELL_READ || !jamoOf(read)) return read;
+    if ((piece.confidences[index] ?? 1) >= wellRead || !jamoOf(read)) return read;
     const fitting = vocabulary.flatMap((word) =>
       [...word].filter(
         (_, at) => text.endsWith(word.slice(0, at), index) && text.startsWith(word.slice(at + 1), index + 1),

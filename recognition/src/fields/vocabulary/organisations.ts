@@ -12,7 +12,7 @@ export const INSTITUTION_WORDS = `
 export const INSTITUTION = anyOf(INSTITUTION_WORDS);
 
 /** Words that firms and shops put in their names, and also in their lists of wares. */
-export const TRADE = anyOf(`
+export const TRADE_WORDS = `
   산업 공업 기업 실업 상사 상회 물산 통상 무역 유통 물류 운수 해운 항공 건설 토건 건업 건축 개발 전자 전기 전력 통신 정밀 기계 기공
   금속 철강 제철 화학 소재 섬유 제약 식품 푸드 농산 수산 축산 농원 농장 에너지 바이오 메디칼 메디컬 테크 텍 테크놀로지 시스템 시스템즈
   솔루션 솔루션즈 소프트 네트웍스 엔지니어링 이엔지 이앤씨 코리아 그룹 홀딩스 파트너스 인터내셔널 글로벌 컴퍼니 랩스 웍스 벤처스
@@ -20,7 +20,8 @@ export const TRADE = anyOf(`
   모터스 렌터카 렌트카 카센터 공업사 타이어 여행사 투어 호텔 리조트 펜션 웨딩 플라워 꽃집 화원 헤어 미용실 살롱 네일 뷰티 안경
   카페 커피 베이커리 제과 떡집 식당 가든 횟집 갈비 국밥 치킨 피자 분식 반점 주점 포차 한우 정육점 마트 백화점 스토어 샵 세탁
   피트니스 필라테스 요가 태권도 체육관 골프 익스프레스 컨설팅 금융 카드 라이프 텔레콤 화장품 코스메틱 사진관
-`);
+`;
+export const TRADE = anyOf(TRADE_WORDS);
 
 export const LATIN_INSTITUTION = anyOf(`
   university college institute academy school hospital clinic bank ministry embassy agency association foundation council

@@ -124,5 +124,5 @@ export const LATIN_BUILDING = anyOf(
   'floor fl suite ste room rm unit level building bldg tower towers plaza house block',
 );
 export const KOREAN_BUILDING = anyOf(
-  '빌딩 타워 프라자 플라자 지식산업센터 오피스텔 상가 아파트 밸리 회관 스퀘어 단지 캠퍼스 시티 타운 파크 본관 별관 신관 청사 비즈센터 보육센터 B/D',
+  '빌딩 타워 프라자 플라자 지식산업센터 오피스텔 상가 아파트 밸리 회관 스퀘어 단지 캠퍼스 시티 타운 파크 본관 별관 신관 청사 비즈센터 보육센터 벤처관 공학관 연구관 협력관 B/D',
 );
