@@ -70,7 +70,7 @@ describe('readVCards', () => {
   });
 
   it('gives null for a bad entry and goes on to the next', () => {
-    const file = `BEGIN:VCARD\r\nFN:Cut short\r\n${vCard('2.1', 'FN;CHARSET=NONE:?')}${vCard('3.0', 'stray', 'FN:김솔')}`;
+    const file = `BEGIN:VCARD\r\nFN:Cut short\r\n${vCard('2.1', 'FN;CHARSET=NONE:솔')}${vCard('3.0', 'stray', 'FN:김솔')}`;
     expect(read(file)).toEqual([null, null, { fields: { name: '김솔' }, memo: '' }]);
   });
 

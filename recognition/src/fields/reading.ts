@@ -1,4 +1,4 @@
-import { CONTACT_FIELDS, type ContactField, LIMITS } from '@inyeon/contract';
+import { CONTACT_FIELDS, type ContactField, correctField, LIMITS } from '@inyeon/contract';
 import { median } from '../statistics';
 import type { CardReading, CardText } from '../types';
 import type { Finding } from './evidence';
@@ -38,8 +38,9 @@ export function toReading(findings: Findings, unused: Piece[], card: CardText): 
     const finding = findings[field];
     if (!finding?.value) continue;
     const isFaint = !finding.confirmed && weakestReading(finding.pieces) < SURE_READING[field];
-    reading.fields[field] = finding.value.slice(0, LIMITS.fieldLength);
-    if (finding.unsure || isFaint) reading.unsure.push(field);
+    const { value, valid } = correctField(field, finding.value.slice(0, LIMITS.fieldLength));
+    reading.fields[field] = value;
+    if (finding.unsure || isFaint || !valid) reading.unsure.push(field);
     if (finding.corrected) reading.corrected.push(field);
     if (finding.pieces.length > 0) reading.regions[field] = regionOf(finding.pieces, card);
   }

@@ -12,7 +12,7 @@ const SIGNS = COUNTRIES.map(({ code, callingCode, domain, places }) => ({
 
 /** The country in which the card's numbers are dialled as they are printed. */
 export function countryOf(print: string): CountryCode {
-  const koreanWords = print.match(/[가-힣]{3,}/g)?.length ?? 0;
+  const koreanWords = print.match(/[가-힣]{3}/g)?.length ?? 0;
   const likeliest = best(SIGNS, ({ code, number, host, place }) =>
     weigh([
       [number.test(print), 3],
@@ -23,7 +23,7 @@ export function countryOf(print: string): CountryCode {
       [code === 'JP' && /[〒ぁ-ヿ]|株式会社|東京/.test(print), 2],
       [code === 'CN' && /有限公司|手机/.test(print), 2],
       [code === 'KR' && /\b010\D{0,3}\d{4}\D{0,3}\d{4}/.test(print), 2],
-      [code === 'KR', 0.5 + Math.min(koreanWords, 4) * 1.2],
+      [code === 'KR', 0.5 + Math.min(koreanWords, 4) * 1.6],
     ]),
   );
   return likeliest?.code ?? 'KR';

@@ -76,6 +76,9 @@ const MISTAKEN_FOR: Record<string, string[]> = {
   v: ['y'],
 };
 
+/** Initials and a short surname (leejy) turn up by chance. */
+const LONGEST_INITIALS = 5;
+
 function misreadingsOf(mailbox: string): string[] {
   return [...mailbox].flatMap((character, index) => {
     const inNumber = /^(?:\d$|\d\d)/.test(mailbox.slice(index));
@@ -99,8 +102,11 @@ export function checkMailbox(email: Finding & { mayBeginWithLabel: boolean }, na
     best(
       misreadingsOf(mailbox),
       (other) => explained(other) - 2 * (other.length - mailbox.length),
-      Math.max(explained(mailbox) + 1, 3),
+      Math.max(explained(mailbox) + 1, LONGEST_INITIALS),
     ) ?? mailbox;
-  const isGuess = (hasLabel && explained(repaired) === 0) || repaired.length > mailbox.length;
+  const isGuess =
+    (hasLabel && explained(repaired) === 0) ||
+    repaired.length > mailbox.length ||
+    outlineOf(repaired) !== outlineOf(mailbox);
   return { ...changed(email, `${repaired}@${host}`), unsure: email.unsure || isGuess };
 }

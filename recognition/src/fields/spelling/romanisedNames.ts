@@ -22,7 +22,7 @@ const VOWELS = spellings(`
   ㅖ=yeh|yea|yae|ye|ae|ea|e ㅗ=oh|o ㅗㅏ=wa|oa ㅗㅐ=wae ㅗㅣ=oe|oi|we ㅛ=yo|you ㅜ=woo|oo|ou|wu|u ㅜㅓ=weo|wo
   ㅜㅔ=we ㅜㅣ=wee|wi|ui ㅠ=yoo|you|yu ㅡ=eu|ue|u|e ㅡㅣ=eui|ui|ee|ie|i|e ㅣ=ee|yi|i|y
 `);
-const FINALS = spellings('ㄱ=ck|k|g|c ㄴ=n|ne ㄹ=l|r ㅁ=m ㅂ=p|b ㅅ=t|s ㅇ=ng ㅊ=t|ch');
+const FINALS = spellings('ㄱ=ck|k|g|c ㄴ=n|ne ㄹ=l|r ㅁ=m ㅂ=p|b ㅅ=t|s ㅇ=ng ㅊ=t|ch ㅍ=p');
 
 export const latinLetters = (text: string): string =>
   withoutAccents(text)
