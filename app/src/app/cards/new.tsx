@@ -1,0 +1,1 @@
+export { ManualCardScreen as default } from '../../features/review/ManualCardScreen';
