@@ -18,5 +18,8 @@ export const LIMITS = {
   pageSize: 200,
   selectedCards: 1_000,
   pointsPerNewCard: 1_000,
+  approvedAtOnce: 1_000,
+  addOns: 100,
+  apiRequestsPerMinute: 600,
   daysUntilErased: 30,
 } as const;

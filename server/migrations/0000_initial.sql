@@ -7,6 +7,20 @@ CREATE TYPE "public"."role" AS ENUM('member', 'lead', 'admin', 'hqAdmin');--> st
 CREATE TYPE "public"."user_status" AS ENUM('pending', 'active', 'suspended', 'refused', 'left');--> statement-breakpoint
 CREATE TYPE "public"."exchange_state" AS ENUM('sent', 'accepted', 'declined');--> statement-breakpoint
 CREATE SEQUENCE "public"."card_changes" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE TABLE "add_ons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"service" text,
+	"label" text DEFAULT '' NOT NULL,
+	"icon_url" text,
+	"deep_link" text,
+	"ios_store_url" text,
+	"android_store_url" text,
+	"web_url" text,
+	"order" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "boards" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -259,6 +273,8 @@ CREATE TABLE "api_keys" (
 	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	"company_id" uuid NOT NULL,
 	"hash" text NOT NULL,
+	"label" text NOT NULL,
+	"ending" text NOT NULL,
 	"revoked" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "api_keys_hash_unique" UNIQUE("hash")
 );
@@ -280,6 +296,7 @@ CREATE TABLE "records" (
 	"details" jsonb NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "add_ons" ADD CONSTRAINT "add_ons_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boards" ADD CONSTRAINT "boards_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -316,6 +333,7 @@ ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_company_id_companies_id_fk" FORE
 ALTER TABLE "point_ledger" ADD CONSTRAINT "point_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "add_ons_company_id_index" ON "add_ons" USING btree ("company_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "boards_company_id_kind_index" ON "boards" USING btree ("company_id","kind");--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint

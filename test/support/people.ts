@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { parseBizNo } from '@inyeon/contract';
+import { createCompany } from '@inyeon/server/company/createCompany';
 import { companies, teams, users } from '@inyeon/server/company/tables';
 import type { UserRow } from '@inyeon/server/company/tables';
 import { found } from '@inyeon/server/db/queries';
@@ -32,7 +33,7 @@ export type Person = Awaited<ReturnType<typeof addPerson>>;
 
 export async function addCompany(server: Server, details: Partial<typeof companies.$inferInsert> = {}) {
   const row = { bizNo: newBizNo(), name: '(주)누리봄물산', ...details };
-  const company = found(await server.db.insert(companies).values(row).returning());
+  const company = await createCompany(server.db, row);
   return { company, admin: await addPerson(server, company.id, { name: '김하늘', role: 'admin' }) };
 }
 

@@ -30,6 +30,10 @@ export const ERRORS = {
   last_user: [409, 'You are the last user; confirm that the company is to be closed'],
   biz_no_taken: [409, 'Another company already uses this business number'],
   name_taken: [409, 'This name is already in use'],
+  wrong_status: [409, "This user's status does not allow that"],
+  lead_needs_team: [422, 'A lead must be in a team'],
+  headquarters_only: [403, 'Only a headquarters admin may do this, in the headquarters'],
+  too_many_add_ons: [409, `Home may hold ${LIMITS.addOns} tiles at most`],
 
   file_too_large: [413, `A file may be ${megabytes(LIMITS.fileBytes)} at most`],
   image_too_large: [

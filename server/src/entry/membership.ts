@@ -1,6 +1,7 @@
 import { ApiError } from '@inyeon/contract';
 import type { JoinRequest, Me } from '@inyeon/contract';
 import { and, eq, isNull, or } from 'drizzle-orm';
+import { createCompany } from '../company/createCompany';
 import { closeCompany, hasActiveStaff, leaveCompany, requireActiveAdmin } from '../company/departure';
 import { accounts, companies, teams, users } from '../company/tables';
 import type { UserRow } from '../company/tables';
@@ -86,13 +87,7 @@ export async function joinCompany(
   return exclusively(services.db, bizNo, async (tx) => {
     const existing = await findOpenCompany(tx, bizNo);
     const company =
-      existing ??
-      found(
-        await tx
-          .insert(companies)
-          .values({ bizNo, name: request.companyName || request.name })
-          .returning(),
-      );
+      existing ?? (await createCompany(tx, { bizNo, name: request.companyName || request.name }));
     const [user] = await tx
       .insert(users)
       .values({

@@ -1,11 +1,13 @@
+import type { MediaSize } from '@inyeon/contract';
 import { download, upload } from '../http/fileRoute';
-import type { FileHandlers } from '../http/fileRoute';
+import type { FileContext, FileHandlers } from '../http/fileRoute';
 import { ANY_FILE } from '../http/upload';
 import { findReadableMedia } from './holders';
 import type { MediaHolder } from './holders';
 import { inspectImage } from './inspectImage';
 import { storeUpload, toMediaFile } from './library';
 import { renditionOf } from './renditions';
+import type { MediaRow } from './tables';
 
 // `no-cache` makes a browser ask each time, so that withdrawn access takes effect at once.
 const SENDING = {
@@ -13,6 +15,20 @@ const SENDING = {
   lastModified: false,
   headers: { 'Cache-Control': 'private, no-cache, no-transform' },
 } as const;
+
+export async function sendMedia(
+  { files, response }: FileContext,
+  row: MediaRow,
+  size: MediaSize,
+): Promise<void> {
+  if (!row.imageType)
+    return response
+      .attachment(row.name)
+      .type('application/octet-stream')
+      .sendFile(files.pathOf(row.key), SENDING);
+  const { path, type } = await renditionOf(files, row, size);
+  response.type(type).sendFile(path, SENDING);
+}
 
 export function mediaFileHandlers(
   holders: MediaHolder[],
@@ -28,15 +44,8 @@ export function mediaFileHandlers(
       return { ...toMediaFile(row), imageKey: row.key };
     }),
 
-    downloadMedia: download('downloadMedia', async ({ db, files, member, response }, { key, size }) => {
-      const row = await findReadableMedia(db, holders, member, key);
-      if (!row.imageType)
-        return response
-          .attachment(row.name)
-          .type('application/octet-stream')
-          .sendFile(files.pathOf(key), SENDING);
-      const { path, type } = await renditionOf(files, row, size);
-      response.type(type).sendFile(path, SENDING);
-    }),
+    downloadMedia: download('downloadMedia', async (context, { key, size }) =>
+      sendMedia(context, await findReadableMedia(context.db, holders, context.member, key), size),
+    ),
   };
 }

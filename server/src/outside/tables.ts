@@ -10,6 +10,8 @@ export const apiKeys = pgTable(
       .notNull()
       .references(() => companies.id, CASCADE),
     hash: text().notNull().unique(),
+    label: text().notNull(),
+    ending: text().notNull(),
     revoked: boolean().notNull().default(false),
   },
   (table) => [index().on(table.companyId)],

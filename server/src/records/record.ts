@@ -3,12 +3,26 @@ import type { UserRow } from '../company/tables';
 import type { Queries } from '../db/database';
 import { records } from './tables';
 
-/** Adds to the record that admins read. Pass the change's own transaction, so that the two stand or fall together. */
-export async function record(
+type Actor = Pick<UserRow, 'id' | 'companyId'>;
+
+export async function recordEach(
   db: Queries,
-  actor: Pick<UserRow, 'id' | 'companyId'>,
+  actor: Actor,
+  action: RecordAction,
+  entries: RecordDetails[],
+): Promise<void> {
+  if (entries.length === 0) return;
+  await db
+    .insert(records)
+    .values(entries.map((details) => ({ companyId: actor.companyId, actorId: actor.id, action, details })));
+}
+
+/** Adds to the record that admins read. Pass the change's own transaction, so that the two stand or fall together. */
+export function record(
+  db: Queries,
+  actor: Actor,
   action: RecordAction,
   details: RecordDetails = {},
 ): Promise<void> {
-  await db.insert(records).values({ companyId: actor.companyId, actorId: actor.id, action, details });
+  return recordEach(db, actor, action, [details]);
 }

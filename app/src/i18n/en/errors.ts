@@ -44,6 +44,10 @@ export const errors: Messages['errors'] = {
   last_user: { title: 'You are the company’s last user', hint: 'To go on, close the company.' },
   biz_no_taken: { title: 'This business number is in use', hint: 'Enter one that has no company yet.' },
   name_taken: { title: 'This name is in use', hint: 'Choose another name.' },
+  wrong_status: { title: 'This person’s status has changed', hint: 'Check the list and try again.' },
+  lead_needs_team: { title: 'A lead needs a team', hint: 'Put this person in a team first.' },
+  headquarters_only: { title: 'This is for the headquarters to change', hint: 'Ask a headquarters admin.' },
+  too_many_add_ons: { title: 'Home is full', hint: 'It holds {{addOns}} tiles. Remove one first.' },
   file_too_large: { title: 'The file is too large', hint: 'Choose one of {{fileMegabytes}} MB or less.' },
   image_too_large: {
     title: 'The photo is too large',

@@ -44,6 +44,13 @@ export const errors = {
   last_user: { title: '회사의 마지막 사용자예요', hint: '계속하려면 회사를 닫아야 해요.' },
   biz_no_taken: { title: '이미 쓰이는 사업자등록번호예요', hint: '아직 등록하지 않은 번호를 입력해 주세요.' },
   name_taken: { title: '이미 있는 이름이에요', hint: '다른 이름을 입력해 주세요.' },
+  wrong_status: { title: '이 직원의 상태가 바뀌었어요', hint: '목록을 확인하고 다시 시도해 주세요.' },
+  lead_needs_team: { title: '팀장은 팀이 있어야 해요', hint: '먼저 팀을 정해 주세요.' },
+  headquarters_only: { title: '본사에서만 바꿀 수 있어요', hint: '본사 관리자에게 요청해 주세요.' },
+  too_many_add_ons: {
+    title: '바로가기가 가득 찼어요',
+    hint: '{{addOns}}개까지 둘 수 있어요. 하나를 먼저 빼 주세요.',
+  },
   file_too_large: { title: '파일이 너무 커요', hint: '{{fileMegabytes}}MB 이하인 파일을 골라 주세요.' },
   image_too_large: {
     title: '사진이 너무 커요',
