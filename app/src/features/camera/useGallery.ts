@@ -1,5 +1,5 @@
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useTranslation } from 'react-i18next';
+import { pickPhotos } from '../../services/files/pickFiles';
 import { useSnack } from '../../ui/useSnack';
 import type { Run } from './useRun';
 
@@ -8,13 +8,12 @@ export function useGallery(run: Run): () => Promise<void> {
   const { t } = useTranslation();
   const snack = useSnack();
   return () =>
-    launchImageLibraryAsync({
-      mediaTypes: 'images',
-      allowsMultipleSelection: true,
-      orderedSelection: true,
-      selectionLimit: run.room,
-    }).then(
-      ({ assets }) => run.take(assets?.map(({ uri }) => uri) ?? [], 'gallery'),
+    pickPhotos(run.room).then(
+      (photos) =>
+        run.take(
+          photos.map(({ uri }) => uri),
+          'gallery',
+        ),
       () =>
         snack.show({
           kind: 'bad',

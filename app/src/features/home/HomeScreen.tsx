@@ -7,6 +7,7 @@ import { PageTitle } from '../../navigation/PageTitle';
 import { useRefreshOnFocus } from '../../services/api/useRefreshOnFocus';
 import { useSession } from '../../services/session/useSession';
 import { Screen } from '../../ui/Screen';
+import { UnfinishedCaptures } from '../queue/UnfinishedCaptures';
 import { HomeBanner } from './HomeBanner';
 import { NewCardButtons } from './NewCardButtons';
 
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactNode {
         <HomeBanner />
         <NewCardButtons />
       </View>
+      <UnfinishedCaptures />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { captureIdOf, isCardTask } from '../outbox/tasks';
 import type { ItemOf, OutboxItem } from '../outbox/tasks';
 
 /** A capture wherever it is. While it is `onDevice` the server does not have it, and `imageKey` names nothing. */
-export type Capture = CaptureJob & { onDevice: boolean };
+export type Capture = CaptureJob & { onDevice?: true };
 
 export const isUnread = ({ state }: CaptureJob): boolean =>
   state === 'queued' || state === 'uploading' || state === 'recognising';
@@ -37,7 +37,7 @@ function fromOutbox(item: ItemOf<'capture'>): Capture {
 
 /** The server's captures and then the device's, as they will be once the outbox is empty. */
 export function withUnsent(jobs: readonly CaptureJob[], unsent: readonly OutboxItem[]): Capture[] {
-  const captures = new Map<string, Capture>(jobs.map((job) => [job.id, { ...job, onDevice: false }]));
+  const captures = new Map<string, Capture>(jobs.map((job) => [job.id, job]));
   for (const item of unsent) {
     const capture = captures.get(captureIdOf(item) ?? '');
     if (item.kind === 'capture' && !capture) captures.set(item.input.id, fromOutbox(item));

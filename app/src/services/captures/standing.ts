@@ -3,12 +3,11 @@ import type { Capture } from './captures';
 /** Why photos on the device are not going out. */
 export type Hold = 'offline' | 'limit' | null;
 
+export type UnreadStanding = NonNullable<Hold> | 'queued' | 'uploading' | 'recognising';
+
 /** The one thing that a person needs to know about a capture. */
 export type Standing =
-  | NonNullable<Hold>
-  | 'queued'
-  | 'uploading'
-  | 'recognising'
+  | UnreadStanding
   | 'failed'
   | 'saved'
   | 'requestOpen'

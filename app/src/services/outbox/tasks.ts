@@ -58,6 +58,8 @@ export const isCardTask = <T extends Task>(task: T): task is Extract<T, { kind: 
 export const captureIdOf = (task: Task): string | undefined =>
   isCardTask(task) ? task.input.captureId : task.input.id;
 
+export type RefusedItem = ItemOf<'save' | 'edit'> & { refusal: NonNullable<OutboxItem['refusal']> };
+
 /** A save or edit that the server refused. A refused photo shows as a failed capture instead. */
-export const needsAttention = (item: OutboxItem): item is ItemOf<'save' | 'edit'> =>
+export const needsAttention = (item: OutboxItem): item is RefusedItem =>
   isCardTask(item) && item.refusal !== null;
