@@ -6,11 +6,10 @@ import { LIMITS } from '../limits';
 import { MediaKey } from '../media/models';
 import { BOOKS, CARD_SOURCES, SHARE_SCOPES } from './models';
 
-const typed = ShortText.nullish();
+const eachField = <Value extends z.ZodType>(value: Value): Record<ContactField, Value> =>
+  Object.fromEntries(CONTACT_FIELDS.map((field) => [field, value])) as Record<ContactField, Value>;
 
-export const ContactInput = z.object(
-  Object.fromEntries(CONTACT_FIELDS.map((field) => [field, typed])) as Record<ContactField, typeof typed>,
-);
+export const ContactInput = z.object(eachField(ShortText.nullish()));
 
 export const Tags = z
   .array(ShortText.overwrite((tag) => tag.replace(/^[#\s]+/, '')).max(LIMITS.tagLength))
@@ -20,6 +19,14 @@ export const Tags = z
 /** What a person can type on a card. */
 export const CardContent = ContactInput.extend({ memo: LongText.nullish(), tags: Tags.optional() });
 export type CardContent = z.infer<typeof CardContent>;
+
+/** Lengths are checked entry by entry during the import, so that one long note does not refuse the rest. */
+export const ImportedContact = z.object({
+  ...eachField(z.string().nullish()),
+  memo: z.string().nullish(),
+  tags: z.array(z.string()).optional(),
+  id: Id.optional(),
+});
 
 export const Sharing = z.object({ shareScope: z.enum(SHARE_SCOPES), sharedWith: z.array(Id).optional() });
 export type Sharing = z.infer<typeof Sharing>;

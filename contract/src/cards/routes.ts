@@ -3,7 +3,7 @@ import { route } from '../api/route';
 import { ById, Done, Id, PageQuery, ShortText, pageOf } from '../api/values';
 import { CONTACT_FIELDS } from '../contact/fields';
 import { LIMITS } from '../limits';
-import { CardContent, CardEdit, CardFilter, ContactInput, NewCard, Sharing, Tags } from './inputs';
+import { CardEdit, CardFilter, ContactInput, ImportedContact, NewCard, Sharing, Tags } from './inputs';
 import {
   BOOKS,
   Candidate,
@@ -19,6 +19,11 @@ import {
 /** A choice in the duplicate panel names the capture that it settles. */
 const ForCapture = ById.extend({ captureId: Id.optional() });
 const Selection = z.object({ ids: z.array(Id).min(1).max(LIMITS.selectedCards) });
+const CommaSeparatedIds = z
+  .string()
+  .default('')
+  .transform((ids) => ids.split(',').filter(Boolean))
+  .pipe(z.array(Id));
 const Changed = z.object({ ids: z.array(Id) });
 
 const cards = {
@@ -48,7 +53,7 @@ const cards = {
   importContacts: route('member', 'POST', '/cards/contacts', 'Save phone contacts as cards')
     .input(
       Sharing.extend({
-        contacts: z.array(CardContent.extend({ id: Id.optional() })).max(LIMITS.importContacts),
+        contacts: z.array(ImportedContact).max(LIMITS.importContacts),
       }),
     )
     .output(ImportSummary),
@@ -120,7 +125,13 @@ export const cardRoutes = { cards, shareRequests, points };
 
 export const cardFileRoutes = {
   importCards: route('member', 'POST', '/cards/import', 'Save the contacts of a .vcf file as cards')
-    .input(z.object({ file: z.file(), shareScope: z.enum(SHARE_SCOPES).default('private') }))
+    .input(
+      z.object({
+        file: z.file(),
+        shareScope: z.enum(SHARE_SCOPES).default('private'),
+        sharedWith: CommaSeparatedIds,
+      }),
+    )
     .output(ImportSummary),
   exportCards: route('member', 'GET', '/cards/export.xlsx', 'A book as a workbook, without its locked cards')
     .input(CardFilter)
