@@ -16,3 +16,8 @@ body :is(input, textarea):focus-visible {
 body * {
   scrollbar-width: thin;
 }
+
+/* Tailwind's reset would make these too pale. */
+body :is(input, textarea)[placeholder]::placeholder {
+  color: rgb(var(--fg-faint));
+}

@@ -2,7 +2,7 @@ import { API_PATH, ErrorBody, accessOf, fileRoutes, listRoutes, routes } from '@
 import { OpenAPIGenerator } from '@orpc/openapi';
 import type { OpenAPI } from '@orpc/openapi';
 import { ZodToJsonSchemaConverter } from '@orpc/zod/zod4';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 
 const REFUSAL = {
   description: 'A refusal',
