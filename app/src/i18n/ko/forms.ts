@@ -1,1 +1,15 @@
-export const forms = {};
+export const forms = {
+  upload: '파일 올리기',
+  fileCount_one: '파일 {{count, number}}개',
+  fileCount_other: '파일 {{count, number}}개',
+  empty: '아직 서식이 없어요',
+  emptyHint: '파일 하나에 {{size}}까지, 개수 제한 없이 올릴 수 있어요.',
+  whichFolder: '어느 폴더에 올릴까요?',
+  folder: '폴더 이름',
+  folderHint: '새 이름을 쓰면 폴더가 생겨요.',
+  chooseFiles: '파일 선택',
+  delete: '{{name}} 삭제',
+  deleteQuestion: '“{{name}}” 파일을 삭제할까요?',
+  deleteHint: '회사의 누구도 더는 받을 수 없어요.',
+  download: '{{name}} 받기',
+};
