@@ -8,6 +8,7 @@ import { useRefreshOnFocus } from '../../services/api/useRefreshOnFocus';
 import { useSession } from '../../services/session/useSession';
 import { Screen } from '../../ui/Screen';
 import { UnfinishedCaptures } from '../queue/UnfinishedCaptures';
+import { UnreadPosts } from '../boards/UnreadPosts';
 import { HomeBanner } from './HomeBanner';
 import { NewCardButtons } from './NewCardButtons';
 
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactNode {
         <NewCardButtons />
       </View>
       <UnfinishedCaptures />
+      <UnreadPosts />
     </Screen>
   );
 }
