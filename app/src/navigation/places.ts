@@ -17,6 +17,8 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import { useUnreadCount } from '../features/boards/boardQueries';
+import { useOpenExchangeCount } from '../features/exchanges/exchangeQueries';
 import type { Glyph } from '../ui/Icon';
 
 export interface Place {
@@ -29,7 +31,12 @@ export interface Place {
 
 const HOME: Place = { href: '/', label: 'navigation.home', icon: House };
 const CARDS: Place = { href: '/cards', label: 'navigation.cards', icon: WalletCards };
-const BOARDS: Place = { href: '/boards', label: 'navigation.boards', icon: MessagesSquare };
+const BOARDS: Place = {
+  href: '/boards',
+  label: 'navigation.boards',
+  icon: MessagesSquare,
+  useCount: useUnreadCount,
+};
 export const CAPTURE: Place = { href: '/capture', label: 'navigation.capture', icon: Camera };
 export const ME: Place = { href: '/me', label: 'navigation.me', icon: CircleUserRound };
 
@@ -42,7 +49,7 @@ export const SIDE_PLACES: Place[] = [
   { href: '/directory', label: 'navigation.directory', icon: Network },
   { href: '/forms', label: 'navigation.forms', icon: FolderOpen },
   { href: '/share-requests', label: 'navigation.shareRequests', icon: Inbox },
-  { href: '/exchanges', label: 'navigation.exchanges', icon: ArrowLeftRight },
+  { href: '/exchanges', label: 'navigation.exchanges', icon: ArrowLeftRight, useCount: useOpenExchangeCount },
 ];
 
 export const ADMIN_PLACES: Place[] = [

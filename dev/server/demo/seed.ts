@@ -1,6 +1,8 @@
 import type { Database } from '@inyeon/server/db/database';
 import { findOpenCompany } from '@inyeon/server/entry/membership';
 import { seedCards } from './cards';
+import { seedExchanges } from './exchanges';
+import { seedGroupware } from './groupware';
 import { DEMO_COMPANY, DEMO_STAFF, joinDemo } from './staff';
 import type { Demo } from './staff';
 import { seedTeams } from './teams';
@@ -15,4 +17,6 @@ export async function seedDemoOnce(db: Database, url: string): Promise<void> {
 
   await seedTeams(demo);
   await seedCards(demo);
+  await seedGroupware(demo);
+  await seedExchanges(demo);
 }

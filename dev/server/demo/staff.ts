@@ -32,18 +32,19 @@ export interface Demo {
   staff: Record<keyof typeof DEMO_STAFF, DemoPerson>;
 }
 
-/** Signs a person in and asks to join the demo company; the first one creates it. */
+/** Signs a person in and asks to join a company; the first one creates it. */
 export async function joinDemo(
   db: Database,
   url: string,
   { name, phone }: Pick<Login, 'name' | 'phone'>,
+  company = DEMO_COMPANY,
 ): Promise<DemoPerson> {
   const client = connect(url, (await openSession(db, phone)).token);
   const { user } = await client.api.membership.join({
     name,
-    bizNo: DEMO_COMPANY.bizNo,
-    companyName: DEMO_COMPANY.name,
+    bizNo: company.bizNo,
+    companyName: company.name,
   });
-  if (!user) throw new Error(`${name} could not join the demo company`);
+  if (!user) throw new Error(`${name} could not join ${company.name}`);
   return { ...client, id: user.id, companyId: user.companyId };
 }

@@ -1,1 +1,23 @@
-export const myCard = {};
+export const myCard = {
+  title: '내 명함',
+  edit: '내 명함 수정',
+  send: '내 명함 보내기',
+  qr: 'QR 코드',
+  qrHint: '휴대폰 카메라로 찍으면 연락처에 바로 저장할 수 있어요.',
+  qrTooLong: '내용이 길어 QR 코드에 담을 수 없어요. 항목을 줄여 주세요.',
+  searchable: '다른 사용자의 검색 허용',
+  searchableHint: '이름, 회사, 직함만 보여요.',
+  exchanges: {
+    search: '이름이나 회사로 사용자 찾기',
+    searchHint: '검색을 허용한 사용자만 나와요.',
+    received: '받은 요청',
+    sent: '보낸 요청',
+    empty: '교환 요청이 없어요',
+    emptyHint: '사용자를 찾아 요청해 보세요. 수락하면 서로의 명함이 저장돼요.',
+    request: '교환 요청',
+    accept: '수락',
+    decline: '거절',
+    settle: '중복 확인',
+    states: { sent: '요청 보냄', accepted: '교환함', declined: '거절됨' },
+  },
+};

@@ -1,0 +1,1 @@
+export { EditMyCardScreen as default } from '../../features/myCard/EditMyCardScreen';
