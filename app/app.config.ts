@@ -6,6 +6,7 @@ const name = env.APP_NAME || 'Inyeon';
 const identifier = env.APP_ID || 'app.inyeon';
 const scheme = env.APP_SCHEME || 'inyeon';
 const artwork = env.APP_ARTWORK || './assets';
+const callerCard = env.ANDROID_CALLER_CARD !== 'off';
 const PAPER = '#FBF9F2';
 const NIGHT = '#060417';
 
@@ -54,6 +55,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'ko', favicon: `${artwork}/favicon.png` },
   plugins: [
+    ...(callerCard ? ['./modules/caller-card/plugin'] : []),
     'expo-router',
     'expo-font',
     'expo-notifications',
@@ -87,7 +89,7 @@ const config: ExpoConfig = {
     appName: env.APP_NAME,
     serverUrl: env.SERVER_URL,
     contactNotes: env.IOS_CONTACT_NOTES === 'on',
-    callerCard: env.ANDROID_CALLER_CARD !== 'off',
+    callerCard,
   },
 };
 

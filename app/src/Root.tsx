@@ -7,6 +7,7 @@ import { OutboxProvider } from './services/outbox/OutboxProvider';
 import { MemberScope } from './services/session/MemberScope';
 import { isMember } from './services/session/useMe';
 import { useSessionState } from './services/session/useSession';
+import { Upkeep } from './Upkeep';
 
 export function Root(): ReactNode {
   return (
@@ -25,6 +26,7 @@ function Gate(): ReactNode {
       <OutboxProvider>
         <CardCacheProvider>
           <MemberLayout />
+          <Upkeep />
         </CardCacheProvider>
       </OutboxProvider>
     </MemberScope>

@@ -1,6 +1,7 @@
 export * from './admin';
 export * from './api';
 export * from './boards';
+export type { CallerChange } from './callers/routes';
 export * from './captures';
 export * from './cards';
 export * from './company';

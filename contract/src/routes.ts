@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { adminFileRoutes, adminRoutes } from './admin/routes';
 import { route } from './api/route';
 import { boardRoutes } from './boards/routes';
+import { callerRoutes } from './callers/routes';
 import { captureFileRoutes, captureRoutes } from './captures/routes';
 import { cardFileRoutes, cardRoutes } from './cards/routes';
 import { companyRoutes } from './company/routes';
@@ -26,6 +27,7 @@ export const routes = {
   ...boardRoutes,
   ...formRoutes,
   ...exchangeRoutes,
+  ...callerRoutes,
 };
 
 /** The routes that stream a file in or out. */

@@ -1,5 +1,6 @@
 import { adminFileHandlers, adminRouter } from './admin/router';
 import { boardRouter } from './boards/router';
+import { callerRouter } from './callers/router';
 import { captureFileHandlers, captureRouter } from './captures/router';
 import { cardFileHandlers, cardRouter } from './cards/router';
 import { companyRouter } from './company/router';
@@ -23,6 +24,7 @@ export const router = {
   ...boardRouter,
   ...formRouter,
   ...exchangeRouter,
+  ...callerRouter,
 };
 
 export const fileHandlers: FileHandlers = {

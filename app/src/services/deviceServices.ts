@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { deviceTransport } from './api/deviceTransport';
+import { deviceCallerCard } from './callerCard/deviceCallerCard';
 import { deviceContacts } from './contacts/deviceContacts';
 import type { Services } from './services';
 import { deviceTokenStore } from './session/tokenStore';
@@ -20,6 +21,7 @@ export function deviceServices(serverUrl = configuredServerUrl()): Services {
     transport: deviceTransport,
     tokenStore: deviceTokenStore,
     push: null,
+    callerCard: deviceCallerCard(),
     contacts: deviceContacts,
     canCapture: Platform.OS !== 'web',
     sampleCards: [],

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import type { ComponentType } from 'react';
 import type { Transport } from './api/transport';
+import type { CallerCard } from './callerCard/callerCard';
 import type { PhoneContacts } from './contacts/phoneContacts';
 import { provided } from './provided';
 import type { PushChannel } from './push/pushChannel';
@@ -21,6 +22,7 @@ export interface Services {
   tokenStore: TokenStore;
   push: PushChannel | null;
   contacts: PhoneContacts;
+  callerCard: CallerCard | null;
   canCapture: boolean;
   /** Photos that Capture offers beside the gallery. */
   sampleCards: { name: string; uri: string }[];

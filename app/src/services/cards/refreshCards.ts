@@ -1,7 +1,7 @@
 import { generateOperationKey } from '@orpc/tanstack-query';
 import type { QueryClient } from '@tanstack/react-query';
 
-const AREAS_SHOWING_CARDS = ['shareRequests', 'points', 'captures', 'posts', 'admin'];
+const AREAS_SHOWING_CARDS = ['shareRequests', 'points', 'captures', 'posts', 'callers', 'admin'];
 
 /** The one call after any change to a card. It resolves once the card books on screen show the change. */
 export function refreshCards(queryClient: QueryClient): Promise<void> {
