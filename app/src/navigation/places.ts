@@ -19,6 +19,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
 import { useUnreadCount } from '../features/boards/boardQueries';
 import { useOpenExchangeCount } from '../features/exchanges/exchangeQueries';
+import { useOpenRequestCount } from '../services/cards/counts';
 import type { Glyph } from '../ui/Icon';
 
 export interface Place {
@@ -50,6 +51,8 @@ export const SIDE_PLACES: Place[] = [
   { href: '/forms', label: 'navigation.forms', icon: FolderOpen },
   { href: '/share-requests', label: 'navigation.shareRequests', icon: Inbox },
   { href: '/exchanges', label: 'navigation.exchanges', icon: ArrowLeftRight, useCount: useOpenExchangeCount },
+  { href: '/share-requests', label: 'navigation.shareRequests', icon: Inbox, useCount: useOpenRequestCount },
+  { href: '/exchanges', label: 'navigation.exchanges', icon: ArrowLeftRight },
 ];
 
 export const ADMIN_PLACES: Place[] = [

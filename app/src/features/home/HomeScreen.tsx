@@ -9,6 +9,8 @@ import { useSession } from '../../services/session/useSession';
 import { Screen } from '../../ui/Screen';
 import { UnfinishedCaptures } from '../queue/UnfinishedCaptures';
 import { UnreadPosts } from '../boards/UnreadPosts';
+import { RecentCards } from '../books/RecentCards';
+import { OpenRequestsNotice } from '../shareRequests/OpenRequestsNotice';
 import { HomeBanner } from './HomeBanner';
 import { NewCardButtons } from './NewCardButtons';
 
@@ -32,9 +34,11 @@ export function HomeScreen(): ReactNode {
       <View className="gap-2 pt-3 wide:pt-6">
         <HomeBanner />
         <NewCardButtons />
+        <OpenRequestsNotice />
       </View>
       <UnfinishedCaptures />
       <UnreadPosts />
+      <RecentCards />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe } from '../../services/session/useMe';
 import { OptionRow } from '../../ui/OptionRow';
 import { Section } from '../../ui/Section';
+import { PointsRow } from '../points/PointsRow';
 
 export function CompanySection(): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ export function CompanySection(): ReactNode {
       {isAdmin(user) && (
         <OptionRow icon={Building} label={t('navigation.admin')} onPress={() => router.push('/admin')} />
       )}
+      <PointsRow />
       <OptionRow icon={BadgeCheck} label={t('entry.company.bizNo')} value={formatBizNo(company.bizNo)} />
     </Section>
   );

@@ -35,8 +35,7 @@ export const card: Messages['card'] = {
   downloadContact: 'Download contact',
   audience: {
     title: 'Who can see it',
-    change: 'Add or remove',
-    changeScope: 'Change the share scope',
+    change: 'People',
     changed: 'Sharing changed',
   },
   history: {

@@ -34,7 +34,7 @@ export const card = {
   audience: {
     title: '볼 수 있는 사람',
     change: '추가·삭제',
-    changeScope: '공유 범위 바꾸기',
+
     changed: '볼 수 있는 사람을 바꿨어요',
   },
   history: {

@@ -1,6 +1,6 @@
 import type { SeenCard } from '@inyeon/contract';
 import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useConnection } from '../api/hooks';
 import { useOnline } from '../connectivity';
@@ -41,8 +41,11 @@ function withUnsent(cards: SeenCard[], unsent: UnsentCards, query: BookQuery, vi
   return [...selectCards(saves, query, viewer), ...cards.map(unsent.withEdits)];
 }
 
-/** A card book, page by page from the server, or from the device until it answers. Memoise `query`. */
-export function useBook(query: BookQuery): BookView {
+/** A card book, page by page from the server, or from the device until it answers. */
+export function useBook(asked: BookQuery): BookView {
+  const [query, setQuery] = useState(asked);
+  if (hashKey([asked]) !== hashKey([query])) setQuery(asked);
+
   const { api, client } = useConnection();
   const { user } = useMe();
   const cache = useCardCache();

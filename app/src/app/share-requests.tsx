@@ -1,0 +1,1 @@
+export { ShareRequestsScreen as default } from '../features/shareRequests/ShareRequestsScreen';
