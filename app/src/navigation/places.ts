@@ -49,10 +49,8 @@ export const SIDE_PLACES: Place[] = [
   BOARDS,
   { href: '/directory', label: 'navigation.directory', icon: Network },
   { href: '/forms', label: 'navigation.forms', icon: FolderOpen },
-  { href: '/share-requests', label: 'navigation.shareRequests', icon: Inbox },
-  { href: '/exchanges', label: 'navigation.exchanges', icon: ArrowLeftRight, useCount: useOpenExchangeCount },
   { href: '/share-requests', label: 'navigation.shareRequests', icon: Inbox, useCount: useOpenRequestCount },
-  { href: '/exchanges', label: 'navigation.exchanges', icon: ArrowLeftRight },
+  { href: '/exchanges', label: 'navigation.exchanges', icon: ArrowLeftRight, useCount: useOpenExchangeCount },
 ];
 
 export const ADMIN_PLACES: Place[] = [

@@ -37,8 +37,8 @@ export function HomeScreen(): ReactNode {
         <OpenRequestsNotice />
       </View>
       <UnfinishedCaptures />
-      <UnreadPosts />
       <RecentCards />
+      <UnreadPosts />
     </Screen>
   );
 }
