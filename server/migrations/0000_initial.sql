@@ -89,12 +89,6 @@ CREATE TABLE "recognitions" (
 	"user_id" uuid NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "bookmarks" (
-	"card_id" uuid NOT NULL,
-	"user_id" uuid NOT NULL,
-	CONSTRAINT "bookmarks_card_id_user_id_pk" PRIMARY KEY("card_id","user_id")
-);
---> statement-breakpoint
 CREATE TABLE "card_history" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT clock_timestamp() NOT NULL,
@@ -104,13 +98,6 @@ CREATE TABLE "card_history" (
 	"edited_at" timestamp(3) with time zone NOT NULL,
 	"lost" boolean NOT NULL,
 	"changes" jsonb NOT NULL
-);
---> statement-breakpoint
-CREATE TABLE "card_shares" (
-	"card_id" uuid NOT NULL,
-	"user_id" uuid NOT NULL,
-	"added_by" uuid NOT NULL,
-	CONSTRAINT "card_shares_card_id_user_id_pk" PRIMARY KEY("card_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "cards" (
@@ -125,9 +112,13 @@ CREATE TABLE "cards" (
 	"updated_at" timestamp(3) with time zone NOT NULL,
 	"in_owners_book" boolean NOT NULL,
 	"erased" boolean DEFAULT false NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
 	"full_text" text NOT NULL,
 	"open_text" text NOT NULL,
-	"deleted_at" timestamp(3) with time zone,
+	"shared_with" uuid[] DEFAULT '{}' NOT NULL,
+	"added_by" uuid[] DEFAULT '{}' NOT NULL,
+	"bookmarked_by" uuid[] DEFAULT '{}' NOT NULL,
+	"sort_key" text NOT NULL,
 	"name" text NOT NULL,
 	"company_name" text NOT NULL,
 	"dept" text,
@@ -146,6 +137,7 @@ CREATE TABLE "cards" (
 	"mobile_key" uuid,
 	"email_key" uuid,
 	"name_and_company_key" uuid,
+	"company_key" uuid,
 	"field_times" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
@@ -306,11 +298,7 @@ ALTER TABLE "posts" ADD CONSTRAINT "posts_board_id_boards_id_fk" FOREIGN KEY ("b
 ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "captures" ADD CONSTRAINT "captures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recognitions" ADD CONSTRAINT "recognitions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "bookmarks" ADD CONSTRAINT "bookmarks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_history" ADD CONSTRAINT "card_history_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "card_shares" ADD CONSTRAINT "card_shares_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "card_shares" ADD CONSTRAINT "card_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_requests" ADD CONSTRAINT "share_requests_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_requests" ADD CONSTRAINT "share_requests_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -351,13 +339,15 @@ CREATE INDEX "captures_image_key_index" ON "captures" USING btree ("image_key");
 CREATE INDEX "captures_lease_until_index" ON "captures" USING btree ("lease_until") WHERE "captures"."lease_until" is not null;--> statement-breakpoint
 CREATE INDEX "captures_finished_at_index" ON "captures" USING btree ("finished_at") WHERE "captures"."ocr_json" is not null;--> statement-breakpoint
 CREATE INDEX "recognitions_user_id_created_at_index" ON "recognitions" USING btree ("user_id","created_at");--> statement-breakpoint
-CREATE INDEX "bookmarks_user_id_index" ON "bookmarks" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "card_history_card_id_edit_key_lost_index" ON "card_history" USING btree ("card_id","edit_key","lost");--> statement-breakpoint
-CREATE INDEX "card_shares_user_id_index" ON "card_shares" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "cards_company_id_change_no_index" ON "cards" USING btree ("company_id","change_no");--> statement-breakpoint
 CREATE INDEX "cards_company_id_created_at_id_index" ON "cards" USING btree ("company_id","created_at","id") WHERE "cards"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "cards_by_owner" ON "cards" USING btree ("owner_id","created_at","id","in_owners_book") WHERE "cards"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "cards_by_name" ON "cards" USING btree ("company_id",left("open_text", 100) collate "C","id") WHERE "cards"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "cards_by_name" ON "cards" USING btree ("company_id","sort_key" collate "C","id") WHERE "cards"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "cards_by_owner" ON "cards" USING btree ("owner_id","created_at","id","share_scope","in_owners_book") WHERE "cards"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "cards_by_owner_and_name" ON "cards" USING btree ("owner_id","sort_key" collate "C","id") WHERE "cards"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "cards_open_to_company" ON "cards" USING btree ("company_id","created_at","id") WHERE "cards"."deleted_at" is null and "cards"."share_scope" = 'company';--> statement-breakpoint
+CREATE INDEX "cards_by_list_entry" ON "cards" USING gin ("shared_with","bookmarked_by","tags") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "cards_company_key_index" ON "cards" USING btree ("company_key");--> statement-breakpoint
 CREATE INDEX "cards_mobile_key_index" ON "cards" USING btree ("mobile_key") WHERE "cards"."mobile_key" is not null;--> statement-breakpoint
 CREATE INDEX "cards_email_key_index" ON "cards" USING btree ("email_key") WHERE "cards"."email_key" is not null;--> statement-breakpoint
 CREATE INDEX "cards_name_and_company_key_index" ON "cards" USING btree ("name_and_company_key") WHERE "cards"."name_and_company_key" is not null;--> statement-breakpoint

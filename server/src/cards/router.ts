@@ -1,3 +1,4 @@
+import { ApiError } from '@inyeon/contract';
 import { awaitShare, finishCapture } from '../captures/lifecycle';
 import type { UserRow } from '../company/tables';
 import type { Database, Transaction } from '../db/database';
@@ -5,14 +6,17 @@ import { exclusively, found } from '../db/queries';
 import { download, upload } from '../http/fileRoute';
 import { asMember } from '../http/procedures';
 import { ANY_FILE } from '../http/upload';
-import { countBooks, listCards, listFilterValues } from './books/list';
+import { countBooks, listFilterValues } from './books/counts';
+import { listCards } from './books/list';
 import { createCard } from './saving/create';
 import { deleteCards, restoreCards } from './saving/deletion';
 import { findCandidates } from './saving/duplicates';
-import { editCard, listHistory, tagCards } from './saving/edit';
+import { editCard, tagCards } from './saving/edit';
+import { listHistory } from './saving/history';
 import { findCards, findOwnCard, findOwned, requireOwned } from './seenCards';
+import { setBookmark } from './sharing/bookmarks';
 import { countOpenRequests, decideRequest, listRequests, requestShare } from './sharing/requests';
-import { addToShareLists, setBookmark, setSharing } from './sharing/shareLists';
+import { addToShareLists, setSharing } from './sharing/shareLists';
 import { emailCard } from './transfer/email';
 import { exportCards } from './transfer/export';
 import { importContacts, readContactFile } from './transfer/import';
@@ -63,8 +67,9 @@ const saving = {
   ),
   delete: route.delete.handler(({ context, input: { id } }) =>
     write(context, async (tx, member) => {
-      await requireOwned(tx, member, [id]);
       await deleteCards(tx, member, [id]);
+      // Checked afterwards, so that the owner's repeated request succeeds.
+      if ((await findCards(tx, member, [id])).length > 0) throw new ApiError('not_owner');
       return findOwnCard(tx, member, id);
     }),
   ),

@@ -5,24 +5,25 @@ import type { SQL } from 'drizzle-orm';
 import { users } from '../company/tables';
 import type { Queries } from '../db/database';
 import { found, isAnyOf } from '../db/queries';
-import { bookmarks, cardShares, cards, shareRequests } from './tables';
+import { listHolds } from './cardSets';
+import { cards, shareRequests } from './tables';
 import type { CardRow } from './tables';
 import { existsFor, seenInFull } from './visibility';
 import type { MemberViewer, Viewer } from './visibility';
 
-const { fullText, openText, fieldTimes, ...STORED } = getTableColumns(cards);
+const { fullText, openText, sortKey, companyKey, fieldTimes, writtenAt, addedBy, bookmarkedBy, ...STORED } =
+  getTableColumns(cards);
 
 type Stored = Pick<CardRow, keyof typeof STORED>;
 
 export interface ViewedRow extends Stored {
   ownerName: string;
   visible: boolean;
-  sharedWith: string[];
   bookmarked: boolean;
   requested: boolean;
 }
 
-const idOf = (viewer: Viewer): string | null => ('id' in viewer ? viewer.id : null);
+export const idOf = (viewer: Viewer): string | null => ('id' in viewer ? viewer.id : null);
 
 /** Rows of the viewer's company with what decides their form. They leave the server only through `present`. */
 export function selectViewed(
@@ -37,10 +38,7 @@ export function selectViewed(
       ...STORED,
       ownerName: users.name,
       visible: sql<boolean>`${seenInFull(viewer)}`,
-      sharedWith: sql<
-        string[]
-      >`array(select ${cardShares.userId} from ${cardShares} where ${eq(cardShares.cardId, cards.id)})`,
-      bookmarked: sql<boolean>`exists (select from ${bookmarks} where ${eq(bookmarks.cardId, cards.id)} and ${bookmarks.userId} = ${me})`,
+      bookmarked: sql<boolean>`${me ? listHolds(bookmarkedBy, me) : sql`false`}`,
       requested: sql<boolean>`exists (select from ${shareRequests}
         where ${eq(shareRequests.cardId, cards.id)} and ${shareRequests.requesterId} = ${me} and ${shareRequests.state} = 'open')`,
     })
@@ -66,7 +64,9 @@ export function present(viewer: Viewer, row: ViewedRow): SeenCard {
     ...row,
     locked: false,
     photoKey: mine ? row.photoKey : null,
-    inMyBook: mine ? row.inOwnersBook : row.bookmarked || row.sharedWith.some((id) => id === me),
+    inMyBook: mine
+      ? row.inOwnersBook || row.shareScope === 'private'
+      : row.bookmarked || row.sharedWith.some((id) => id === me),
   };
 }
 
@@ -78,6 +78,12 @@ export async function findCards(db: Queries, viewer: Viewer, ids: string[]): Pro
     const row = rows.get(id);
     return row && !row.deletedAt ? present(viewer, row) : [];
   });
+}
+
+export async function requireOpen(db: Queries, viewer: Viewer, id: string): Promise<Card> {
+  const card = found(await findCards(db, viewer, [id]));
+  if (card.locked) throw new ApiError('forbidden', { message: 'This card is not shared with you' });
+  return card;
 }
 
 /** The reply to a write by the card's owner, even if that write deleted it. */

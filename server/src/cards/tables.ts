@@ -1,6 +1,7 @@
 import { CARD_SOURCES, REQUEST_STATES, SHARE_SCOPES } from '@inyeon/contract';
 import type { HistoryEntry } from '@inyeon/contract';
 import { isNotNull, isNull, sql } from 'drizzle-orm';
+import type { SQL, SQLWrapper } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -9,7 +10,6 @@ import {
   pgEnum,
   pgSequence,
   pgTable,
-  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -26,6 +26,10 @@ export const cardChanges = pgSequence('card_changes');
 /** Set by every write to a card. It is drawn under the company's lock, so it follows commit order. */
 export const CHANGED = { changeNo: sql`nextval('card_changes')` };
 
+/** Code points put Hangul in dictionary order, which some database locales do not. */
+export const placeByName = (table: { sortKey: SQLWrapper }): SQL => sql`${table.sortKey} collate "C"`;
+
+/** The columns that a scan tests come first, since PostgreSQL unpacks a row from the left. */
 export const cards = pgTable(
   'cards',
   {
@@ -43,9 +47,15 @@ export const cards = pgTable(
     inOwnersBook: boolean().notNull(),
     /** An erased card keeps a blank row, so that an outside system still learns of its deletion. */
     erased: boolean().notNull().default(false),
+    deletedAt: instant(),
     fullText: text().notNull(),
     openText: text().notNull(),
-    deletedAt: instant(),
+    /** The share list lives in the row, so that visibility needs no join and a handover is one update. */
+    sharedWith: uuid().array().notNull().default([]),
+    /** Who added each person in `sharedWith`, in the same order. */
+    addedBy: uuid().array().notNull().default([]),
+    bookmarkedBy: uuid().array().notNull().default([]),
+    sortKey: text().notNull(),
     name: text().notNull(),
     companyName: text().notNull(),
     dept: text(),
@@ -64,18 +74,28 @@ export const cards = pgTable(
     mobileKey: uuid(),
     emailKey: uuid(),
     nameAndCompanyKey: uuid(),
+    companyKey: uuid(),
     /** The time of the last edit to each field that has had one. */
     fieldTimes: jsonb().$type<Record<string, string>>().notNull().default({}),
   },
   (table) => [
     index().on(table.companyId, table.changeNo),
     index().on(table.companyId, table.createdAt, table.id).where(isNull(table.deletedAt)),
+    index('cards_by_name').on(table.companyId, placeByName(table), table.id).where(isNull(table.deletedAt)),
     index('cards_by_owner')
-      .on(table.ownerId, table.createdAt, table.id, table.inOwnersBook)
+      .on(table.ownerId, table.createdAt, table.id, table.shareScope, table.inOwnersBook)
       .where(isNull(table.deletedAt)),
-    index('cards_by_name')
-      .on(table.companyId, sql`left(${table.openText}, 100) collate "C"`, table.id)
+    index('cards_by_owner_and_name')
+      .on(table.ownerId, placeByName(table), table.id)
       .where(isNull(table.deletedAt)),
+    index('cards_open_to_company')
+      .on(table.companyId, table.createdAt, table.id)
+      .where(sql`${table.deletedAt} is null and ${table.shareScope} = 'company'`),
+    // Every search of a GIN index reads its whole pending list, so that is kept short.
+    index('cards_by_list_entry')
+      .using('gin', table.sharedWith, table.bookmarkedBy, table.tags)
+      .with({ gin_pending_list_limit: 256 }),
+    index().on(table.companyKey),
     ...[table.mobileKey, table.emailKey, table.nameAndCompanyKey, table.imageKey, table.photoKey].map((key) =>
       index().on(key).where(isNotNull(key)),
     ),
@@ -92,22 +112,6 @@ const ofCard = {
     .notNull()
     .references(() => cards.id, CASCADE),
 };
-const ofUser = {
-  userId: uuid()
-    .notNull()
-    .references(() => users.id, CASCADE),
-};
-
-export const cardShares = pgTable(
-  'card_shares',
-  { ...ofCard, ...ofUser, addedBy: uuid().notNull() },
-  (table) => [primaryKey({ columns: [table.cardId, table.userId] }), index().on(table.userId)],
-);
-
-export const bookmarks = pgTable('bookmarks', { ...ofCard, ...ofUser }, (table) => [
-  primaryKey({ columns: [table.cardId, table.userId] }),
-  index().on(table.userId),
-]);
 
 export const shareRequests = pgTable(
   'share_requests',
@@ -127,6 +131,7 @@ export const shareRequests = pgTable(
   ],
 );
 
+/** An edit leaves a row for what it changed, even if that is nothing, and another for the fields that it lost. */
 export const cardHistory = pgTable(
   'card_history',
   {

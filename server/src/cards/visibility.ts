@@ -1,7 +1,9 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import type { SQL, SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import { teams, users } from '../company/tables';
-import { cardShares, cards } from './tables';
+import { isInAny, listHolds, membersOf } from './cardSets';
+import type { CardSet } from './cardSets';
+import { cards } from './tables';
 
 /** A member in the card books. */
 export interface MemberViewer {
@@ -27,24 +29,18 @@ export const readingAll = ({ companyId }: { companyId: string }): CompanyViewer 
 export const existsFor = (viewer: Viewer): SQL | undefined =>
   and(eq(cards.companyId, viewer.companyId), isNull(cards.deletedAt));
 
-/** Whether a scope set by an owner takes in a person. Each argument is a value or a column. */
-export function scopeCovers(
-  scope: SQLWrapper,
-  ownerId: SQLWrapper | string,
-  person: { id: SQLWrapper | string; teamId: SQLWrapper | string | null },
-): SQL {
-  return sql`(${ownerId} = ${person.id}
-    or ${scope} = 'company'
-    or (${scope} = 'team' and ${ownerId} in (select mate.id from ${users} mate where mate.team_id = ${person.teamId}))
-    or (${scope} in ('team', 'lead') and ${ownerId} in (
-      select led.id from ${users} led join ${teams} team on team.id = led.team_id where team.lead_user_id = ${person.id})))`;
-}
-
-export const isSharedWith = (userId: string): SQL =>
-  sql`exists (select from ${cardShares} where ${and(eq(cardShares.cardId, cards.id), eq(cardShares.userId, userId))})`;
-
 /** The one rule for who sees a card in full. */
-export function seenInFull(viewer: Viewer): SQL {
-  if ('readsAll' in viewer) return sql`true`;
-  return sql`(${scopeCovers(cards.shareScope, cards.ownerId, viewer)} or ${isSharedWith(viewer.id)})`;
+export function openTo(viewer: Viewer): CardSet[] {
+  const inCompany = eq(cards.companyId, viewer.companyId);
+  if ('readsAll' in viewer) return [{ where: inCompany }];
+  const ledTeams = sql`array(select ${teams.id} from ${teams} where ${eq(teams.leadUserId, viewer.id)})`;
+  return [
+    { where: eq(cards.ownerId, viewer.id) },
+    { where: and(eq(cards.shareScope, 'company'), inCompany) },
+    { where: eq(cards.shareScope, 'team'), owners: membersOf(viewer.teamId) },
+    { where: inArray(cards.shareScope, ['lead', 'team']), owners: sql`${users.teamId} = any(${ledTeams})` },
+    { where: listHolds(cards.sharedWith, viewer.id) },
+  ];
 }
+
+export const seenInFull = (viewer: Viewer): SQL => isInAny(openTo(viewer));

@@ -1,69 +1,62 @@
 import { searchTerms } from '@inyeon/contract';
 import type { Book, CardFilter } from '@inyeon/contract';
-import { and, arrayContains, eq, gte, inArray, isNull, lt, not, or, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, lt, not, or, sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
-import { users } from '../../company/tables';
-import type { Queries } from '../../db/database';
-import { isAnyOf } from '../../db/queries';
-import { bookmarks, cards } from '../tables';
-import { existsFor, isSharedWith, seenInFull } from '../visibility';
+import { listHolds, membersOf } from '../cardSets';
+import type { CardSet } from '../cardSets';
+import { companyKeyOf } from '../saving/content';
+import { cards } from '../tables';
+import { openTo, seenInFull } from '../visibility';
 import type { Viewer } from '../visibility';
 
-/** A book as parts that do not overlap, each of which an index serves on its own. */
-export async function partsOfBook(db: Queries, viewer: Viewer, book: Book): Promise<(SQL | undefined)[]> {
-  if (book === 'company' || 'readsAll' in viewer) return [existsFor(viewer)];
-  const live = isNull(cards.deletedAt);
-  if (book === 'team') {
-    // Listing the owners lets the planner see how many cards they have.
-    const team = viewer.teamId
-      ? await db.select({ id: users.id }).from(users).where(eq(users.teamId, viewer.teamId))
-      : [];
-    return [
-      and(
-        live,
-        isAnyOf(
-          cards.ownerId,
-          team.map(({ id }) => id),
-        ),
-      ),
-    ];
-  }
-  const bookmarked = inArray(
-    cards.id,
-    db.select({ id: bookmarks.cardId }).from(bookmarks).where(eq(bookmarks.userId, viewer.id)),
-  );
+export interface BookFilter extends CardFilter {
+  /** A further condition, for Admin's lists. */
+  only?: SQL;
+}
+
+/** What each book lists, locked cards included. */
+function contentsOf(viewer: Viewer, book: Book): CardSet[] {
+  if (book === 'company' || 'readsAll' in viewer) return [{ where: eq(cards.companyId, viewer.companyId) }];
+  if (book === 'team') return [{ owners: membersOf(viewer.teamId) }];
   return [
-    and(live, eq(cards.ownerId, viewer.id), cards.inOwnersBook),
-    and(live, isSharedWith(viewer.id)),
-    and(live, bookmarked, not(isSharedWith(viewer.id))),
+    { where: and(eq(cards.ownerId, viewer.id), or(cards.inOwnersBook, eq(cards.shareScope, 'private'))) },
+    { where: listHolds(cards.sharedWith, viewer.id) },
+    { where: listHolds(cards.bookmarkedBy, viewer.id) },
   ];
 }
 
+// The planner can tell a rare LIKE pattern from a common one, which it cannot with strpos.
 export const hasTerms = (text: SQLWrapper, query: string): SQL | undefined =>
-  and(...searchTerms(query).map((term) => sql`strpos(${text}, ${term}) > 0`));
+  and(...searchTerms(query).map((term) => sql`${text} like ${`%${term.replace(/[\\%_]/g, '\\$&')}%`}`));
 
 const given = <Value>(
   value: Value | undefined,
   condition: (value: Value) => SQL | undefined,
 ): SQL | undefined => (value ? condition(value) : undefined);
 
-/** A locked card can match by its name and company alone. */
-export function matchesFilter(
+/** A book under a filter: the cards in any of `sets` that meet `where`. A locked card can match by its name and company alone. */
+export function selectionFor(
   viewer: Viewer,
-  { q = '', companyName, tag, ownerId, from, to, canOpen }: Partial<CardFilter>,
-): SQL | undefined {
+  filter: BookFilter,
+): { sets: CardSet[]; where: SQL | undefined } {
+  const { book, q = '', companyName, tag, ownerId, from, to, canOpen, only } = filter;
   const visible = seenInFull(viewer);
   const inside = and(
-    given(tag, (value) => arrayContains(cards.tags, [value])),
+    given(tag, (value) => listHolds(cards.tags, value)),
     given(ownerId, (value) => eq(cards.ownerId, value)),
     given(from, (value) => gte(cards.createdAt, value)),
     given(to, (value) => lt(cards.createdAt, value)),
   );
-  return and(
+  const where = and(
+    isNull(cards.deletedAt),
+    // The full text includes the open text, so most rows are settled before visibility is worked out.
     given(hasTerms(cards.fullText, q), (matches) => and(matches, or(hasTerms(cards.openText, q), visible))),
-    given(companyName, (value) => eq(cards.companyName, value)),
-    inside,
-    (inside ?? canOpen) ? visible : undefined,
+    given(companyName, (value) => eq(cards.companyKey, companyKeyOf(viewer.companyId, value))),
     canOpen === false ? not(visible) : undefined,
+    inside,
+    only,
   );
+  if (!inside && !canOpen) return { sets: contentsOf(viewer, book), where };
+  if (book === 'company') return { sets: openTo(viewer), where };
+  return { sets: contentsOf(viewer, book), where: and(where, visible) };
 }

@@ -1,7 +1,16 @@
-import { ApiError, CONTACT_FIELDS, correctContact, searchTextOf } from '@inyeon/contract';
+import {
+  ApiError,
+  CONTACT_FIELDS,
+  correctContact,
+  lettersAndDigits,
+  searchKey,
+  searchTextOf,
+  tidy,
+  withoutLegalForm,
+} from '@inyeon/contract';
 import type { CardContent } from '@inyeon/contract';
 import type { CardRow } from '../tables';
-import { matchKeys } from './duplicates';
+import { digest, matchKeys } from './duplicates';
 import type { MatchKeys } from './duplicates';
 
 export const CONTENT_FIELDS = [...CONTACT_FIELDS, 'memo', 'tags'] as const;
@@ -27,22 +36,36 @@ export function applyTyped(before: Content, typed: CardContent): Content {
     ]),
   ) as Content;
 
-  const unplaced = CONTACT_FIELDS.filter((field) => !(after.memo ?? '').includes(leftovers[field] ?? '')).map(
-    (field) => typed[field],
-  );
+  const unplaced = CONTACT_FIELDS.filter((field) => leftovers[field])
+    .map((field) => tidy(typed[field] ?? ''))
+    .filter((note) => !after.memo?.includes(note));
   return { ...after, memo: [after.memo, ...unplaced].filter(Boolean).join('\n') || null };
 }
 
 export const isNamed = ({ name, companyName }: Content): boolean => Boolean(name || companyName);
 
+const SORT_KEY_LENGTH = 40;
+
+/** The same for every spelling of a customer's name, such as (주)한빛 and 한빛 주식회사. */
+export const companyKeyOf = (companyId: string, companyName: string): string =>
+  digest(companyId + (lettersAndDigits(withoutLegalForm(companyName)) || companyName));
+
 /** Content with the columns that are derived from it. */
 export function contentColumns(
   companyId: string,
   content: Content,
-): Content & MatchKeys & Pick<CardRow, 'openText' | 'fullText'> {
+): Content & MatchKeys & Pick<CardRow, 'openText' | 'fullText' | 'sortKey' | 'companyKey'> {
   if (!isNamed(content)) throw new ApiError('name_required');
   const { open, full } = searchTextOf(content);
-  return { ...content, ...matchKeys(companyId, content), openText: open, fullText: full };
+  const heading = searchKey(content.name || withoutLegalForm(content.companyName));
+  return {
+    ...content,
+    ...matchKeys(companyId, content),
+    openText: open,
+    fullText: full,
+    sortKey: [...heading].slice(0, SORT_KEY_LENGTH).join(''),
+    companyKey: content.companyName ? companyKeyOf(companyId, content.companyName) : null,
+  };
 }
 
 /** A device whose clock runs ahead must not win against everyone for hours. */

@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import { finishCapture } from '../../captures/lifecycle';
 import type { UserRow } from '../../company/tables';
 import type { Transaction } from '../../db/database';
+import { insertMany } from '../../db/insertMany';
 import { found } from '../../db/queries';
 import { requireOwnUploads } from '../../media/library';
 import { creditNewCards } from '../../points/ledger';
@@ -41,15 +42,12 @@ export async function insertCards(
     writtenAt,
     updatedAt: writtenAt,
   };
-  await tx
-    .insert(cards)
-    .values(
-      newCards.map(({ content, ...card }) => ({
-        ...card,
-        ...common,
-        ...contentColumns(owner.companyId, content),
-      })),
-    );
+  const rows = newCards.map(({ content, ...card }) => ({
+    ...card,
+    ...common,
+    ...contentColumns(owner.companyId, content),
+  }));
+  await insertMany(tx, cards, rows);
 
   if (shareScope !== 'private')
     await addToShareLists(

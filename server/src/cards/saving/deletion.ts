@@ -6,7 +6,7 @@ import type { Transaction } from '../../db/database';
 import { daysAgo, isAnyOf } from '../../db/queries';
 import { restoreCredits, reverseCredits } from '../../points/ledger';
 import type { Services } from '../../services';
-import { CHANGED, bookmarks, cardHistory, cardShares, cards, shareRequests } from '../tables';
+import { CHANGED, cardHistory, cards, shareRequests } from '../tables';
 import { BLANK_CONTENT } from './content';
 import { matchKeys, sortOutMatches } from './duplicates';
 
@@ -29,7 +29,9 @@ export async function restoreCards(tx: Transaction, owner: UserRow, ids: string[
     .where(
       and(isAnyOf(cards.id, ids), eq(cards.ownerId, owner.id), isNotNull(cards.deletedAt), not(cards.erased)),
     )
-    .orderBy(cards.createdAt);
+    .orderBy(cards.createdAt)
+    // Erasure does not take the company's lock.
+    .for('update');
   const { unmatched } = await sortOutMatches(tx, owner, deleted, (card) => card);
 
   const restoredIds = deleted.map(({ id }) => id);
@@ -51,6 +53,11 @@ const ERASED = {
   fullText: '',
   imageKey: null,
   photoKey: null,
+  sortKey: '',
+  companyKey: null,
+  sharedWith: [],
+  addedBy: [],
+  bookmarkedBy: [],
   fieldTimes: {},
   erased: true,
 };
@@ -63,7 +70,7 @@ export async function eraseDeletedCards({ db }: Services): Promise<void> {
       .where(and(lt(cards.deletedAt, daysAgo(LIMITS.daysUntilErased)), not(cards.erased)))
       .returning({ id: cards.id });
     const ids = erased.map(({ id }) => id);
-    for (const table of [cardHistory, cardShares, bookmarks, shareRequests])
+    for (const table of [cardHistory, shareRequests])
       await tx.delete(table).where(isAnyOf(table.cardId, ids));
   });
 }

@@ -3,9 +3,10 @@ import { MATCH_REASONS, duplicateKeys } from '@inyeon/contract';
 import type { Candidate, ContactFields, MatchReason } from '@inyeon/contract';
 import { sql } from 'drizzle-orm';
 import type { Queries } from '../../db/database';
-import { present, selectViewed } from '../seenCards';
+import { idOf, present, selectViewed } from '../seenCards';
 import type { ViewedRow } from '../seenCards';
 import { cards } from '../tables';
+import { seenInFull } from '../visibility';
 import type { Viewer } from '../visibility';
 
 // A company can hold thousands of cards with one info@ address.
@@ -49,10 +50,12 @@ export async function findCandidates(
   const wanted = contacts.map((contact) => matchKeys(viewer.companyId, contact));
   if (wanted.every((keys) => listKeys(keys).length === 0)) return wanted.map(() => []);
 
+  const nearestFirst = sql`${cards.ownerId} = ${idOf(viewer)} desc, ${seenInFull(viewer)} desc`;
   const matchingIds = MATCH_REASONS.map((reason) => {
     const values = [...new Set(wanted.flatMap((keys) => keys[`${reason}Key`] ?? []))];
     return sql`select match.id from unnest(${sql.param(values)}::uuid[]) as key, lateral (
-      select ${cards.id} from ${cards} where ${cards[`${reason}Key`]} = key and ${cards.deletedAt} is null limit ${MOST_PER_KEY}) as match`;
+      select ${cards.id} from ${cards} where ${cards[`${reason}Key`]} = key and ${cards.deletedAt} is null
+      order by ${nearestFirst} limit ${MOST_PER_KEY}) as match`;
   });
   const rows = await selectViewed(
     db,
@@ -65,7 +68,7 @@ export async function findCandidates(
     for (const key of listKeys(row))
       rowsByKey.set(key, [...(rowsByKey.get(key) ?? []).slice(1 - MOST_PER_KEY), row]);
   const closeness = (card: Candidate): number =>
-    (card.locked ? 0 : 10 + Number('id' in viewer && card.ownerId === viewer.id) * 10) + card.reasons.length;
+    (card.locked ? 0 : 10 + Number(card.ownerId === idOf(viewer)) * 10) + card.reasons.length;
   return wanted.map((keys) =>
     [...new Set(listKeys(keys).flatMap((key) => rowsByKey.get(key) ?? []))]
       .map((row) => toCandidate(viewer, keys, row))

@@ -1,12 +1,56 @@
-import { ApiError } from '@inyeon/contract';
-import type { Card, Sharing } from '@inyeon/contract';
-import { and, eq, not, sql } from 'drizzle-orm';
+import type { Sharing } from '@inyeon/contract';
+import { and, eq, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import { activeColleagues } from '../../company/colleagues';
+import { users } from '../../company/tables';
 import type { UserRow } from '../../company/tables';
 import type { Transaction } from '../../db/database';
-import { found, isAnyOf } from '../../db/queries';
-import { findCards } from '../seenCards';
-import { CHANGED, bookmarks, cardShares, cards, shareRequests } from '../tables';
+import { isAnyOf } from '../../db/queries';
+import { CHANGED, cards, shareRequests } from '../tables';
+import { seenInFull } from '../visibility';
+
+type ListColumns = Record<'sharedWith' | 'addedBy', SQL>;
+
+export const idList = (ids: string[]): SQL => sql`${sql.param([...new Set(ids)])}::uuid[]`;
+
+/** For an update that adds to each card's list those of `people` who are not yet on it. */
+export function withPeopleAdded(people: SQL, addedBy: string): ListColumns {
+  // Most lists are empty, and skipping the subquery for those is what keeps a large handover quick.
+  const newcomers = sql`case when ${cards.sharedWith} = '{}' then ${people}
+    else array(select unnest(${people}) except select unnest(${cards.sharedWith})) end`;
+  return {
+    sharedWith: sql`${cards.sharedWith} || ${newcomers}`,
+    addedBy: sql`${cards.addedBy} || array_fill(${addedBy}::uuid, array[cardinality(${newcomers})])`,
+  };
+}
+
+/** For an update that keeps on each card's list only those who pass a test. */
+export function withPeopleKept(stays: (person: SQL) => SQL): ListColumns {
+  const entries = sql`unnest(${cards.sharedWith}, ${cards.addedBy}) as entry (person, adder) where ${stays(sql`person`)}`;
+  return {
+    sharedWith: sql`array(select person from ${entries})`,
+    addedBy: sql`array(select adder from ${entries})`,
+  };
+}
+
+/** Approves the open requests for these cards from people who can now open them, whatever let them in. */
+export async function settleRequests(tx: Transaction, whichCards: SQL): Promise<void> {
+  const forCard = eq(cards.id, shareRequests.cardId);
+  const waiting = and(eq(shareRequests.state, 'open'), whichCards);
+  const requesters = await tx
+    .selectDistinct({ id: users.id, companyId: users.companyId, teamId: users.teamId })
+    .from(shareRequests)
+    .innerJoin(cards, forCard)
+    .innerJoin(users, eq(users.id, shareRequests.requesterId))
+    .where(waiting);
+  for (const requester of requesters) {
+    await tx
+      .update(shareRequests)
+      .set({ state: 'approved' })
+      .from(cards)
+      .where(and(forCard, waiting, eq(shareRequests.requesterId, requester.id), seenInFull(requester)));
+  }
+}
 
 /** Adding a person makes a private card custom, and answers their request for it. */
 export async function grantShares(
@@ -17,25 +61,14 @@ export async function grantShares(
 ): Promise<void> {
   if (cardIds.length === 0 || userIds.length === 0) return;
   await tx
-    .insert(cardShares)
-    .select(
-      sql`select card, person, ${addedBy}::uuid from unnest(${sql.param(cardIds)}::uuid[]) as card, unnest(${sql.param(userIds)}::uuid[]) as person`,
-    )
-    .onConflictDoNothing();
-  await tx
     .update(cards)
-    .set({ shareScope: sql`coalesce(nullif(${cards.shareScope}, 'private'), 'custom')`, ...CHANGED })
+    .set({
+      ...withPeopleAdded(idList(userIds), addedBy),
+      shareScope: sql`coalesce(nullif(${cards.shareScope}, 'private'), 'custom')`,
+      ...CHANGED,
+    })
     .where(isAnyOf(cards.id, cardIds));
-  await tx
-    .update(shareRequests)
-    .set({ state: 'approved' })
-    .where(
-      and(
-        isAnyOf(shareRequests.cardId, cardIds),
-        isAnyOf(shareRequests.requesterId, userIds),
-        eq(shareRequests.state, 'open'),
-      ),
-    );
+  await settleRequests(tx, isAnyOf(shareRequests.cardId, cardIds));
 }
 
 /** The caller has checked that the cards are the owner's. */
@@ -55,30 +88,11 @@ export async function setSharing(
   cardIds: string[],
   { shareScope, sharedWith }: Partial<Sharing>,
 ): Promise<void> {
+  const list = shareScope === 'private' ? [] : sharedWith;
   await tx
     .update(cards)
-    .set({ shareScope, ...CHANGED })
+    .set({ shareScope, ...(list && withPeopleKept((person) => isAnyOf(person, list))), ...CHANGED })
     .where(isAnyOf(cards.id, cardIds));
-  const list = shareScope === 'private' ? [] : sharedWith;
-  if (!list) return;
-  await tx
-    .delete(cardShares)
-    .where(and(isAnyOf(cardShares.cardId, cardIds), not(isAnyOf(cardShares.userId, list))));
-  await addToShareLists(tx, owner, cardIds, list);
-}
-
-/** A bookmark grants nothing: if the card is later withdrawn, it shows locked. */
-export async function setBookmark(
-  tx: Transaction,
-  member: UserRow,
-  cardId: string,
-  inMyBook: boolean,
-): Promise<Card> {
-  const card = found(await findCards(tx, member, [cardId]));
-  if (card.locked) throw new ApiError('forbidden');
-  if (card.ownerId === member.id)
-    await tx.update(cards).set({ inOwnersBook: inMyBook }).where(eq(cards.id, cardId));
-  else if (inMyBook) await tx.insert(bookmarks).values({ cardId, userId: member.id }).onConflictDoNothing();
-  else await tx.delete(bookmarks).where(and(eq(bookmarks.cardId, cardId), eq(bookmarks.userId, member.id)));
-  return { ...card, inMyBook: inMyBook || card.sharedWith.includes(member.id) };
+  await settleRequests(tx, isAnyOf(shareRequests.cardId, cardIds));
+  if (list) await addToShareLists(tx, owner, cardIds, list);
 }

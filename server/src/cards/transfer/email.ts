@@ -1,18 +1,17 @@
 import { ApiError, correctField, fieldsToSend, toMessage, toVCard } from '@inyeon/contract';
 import type { ContactField } from '@inyeon/contract';
 import type { UserRow } from '../../company/tables';
-import { found } from '../../db/queries';
 import { HOUR } from '../../http/throttle';
 import type { Quota } from '../../http/throttle';
 import type { Services } from '../../services';
-import { findCards } from '../seenCards';
+import { requireOpen } from '../seenCards';
 
 const MAIL_QUOTA: Quota = { name: 'e-mails in an hour', allowed: 30, seconds: HOUR };
 
 const SUBJECTS = {
-  ko: (sender: string, card: string) => `${sender} 님이 보낸 명함: ${card}`,
-  en: (sender: string, card: string) => `${sender} sent you a business card: ${card}`,
-} satisfies Record<string, (sender: string, card: string) => string>;
+  ko: (sender: string) => `${sender} 님이 보낸 명함`,
+  en: (sender: string) => `${sender} sent you a business card`,
+} satisfies Record<string, (sender: string) => string>;
 
 interface CardMail {
   id: string;
@@ -26,11 +25,11 @@ export async function emailCard(
   sender: UserRow,
   { id, to, fields, language }: CardMail,
 ): Promise<void> {
-  const card = found(await findCards(db, sender, [id]));
-  if (card.locked) throw new ApiError('forbidden');
+  const card = await requireOpen(db, sender, id);
   if (!mailer) throw new ApiError('mail_failed', { message: 'This server is not set up to send e-mail' });
+  // A guess at what was meant could send a customer's details to a stranger.
   const address = correctField('email', to);
-  if (!address.value || !address.valid || address.rest)
+  if (!address.value || !address.valid || address.corrected || address.rest)
     throw new ApiError('invalid_input', { message: 'to: give one e-mail address' });
 
   await throttle.spend(MAIL_QUOTA, sender.id);
@@ -38,7 +37,9 @@ export async function emailCard(
   await mailer
     .send({
       to: address.value,
-      subject: SUBJECTS[language](sender.name, card.name || card.companyName),
+      subject: [SUBJECTS[language](sender.name), chosen.name || chosen.companyName]
+        .filter(Boolean)
+        .join(': '),
       text: toMessage(chosen, language),
       attachments: [
         { filename: 'card.vcf', content: toVCard(chosen), contentType: 'text/vcard; charset=utf-8' },
