@@ -1,3 +1,4 @@
+import { bestOf } from '../statistics';
 import type { Piece } from './layout/pieces';
 
 /** A value for a field, with the print that it was read from. */
@@ -40,11 +41,11 @@ export function rank<Candidate>(
 }
 
 /** The best candidate, if it scores above `floor`. */
-export function best<Candidate>(
+export function bestAbove<Candidate>(
   candidates: readonly Candidate[],
   scoreOf: (candidate: Candidate) => number,
-  floor = -Infinity,
+  floor: number,
 ): Candidate | undefined {
-  const [first] = rank(candidates, scoreOf);
-  return first && first.score > floor ? first.candidate : undefined;
+  const first = bestOf(candidates, scoreOf);
+  return first !== undefined && scoreOf(first) > floor ? first : undefined;
 }

@@ -1,8 +1,8 @@
-import { median } from '../statistics';
+import { bestOf, median } from '../statistics';
 import type { CardReading, CardText } from '../types';
 import { findAddresses } from './address/findAddresses';
 import { settleByCodes } from './contactCodes';
-import { best, type Finding } from './evidence';
+import type { Finding } from './evidence';
 import { findIdentity } from './identity/findIdentity';
 import type { Surroundings } from './identity/surroundings';
 import { printSize } from './layout/neighbours';
@@ -43,7 +43,7 @@ export function extractFields(card: CardText): CardReading {
 
   const online = [...emails.found, ...webs.found];
   const [email] = emails.found;
-  const web = best(webs.found, ({ value }) => Number(!isShared(hostOf(value))));
+  const web = bestOf(webs.found, ({ value }) => Number(!isShared(hostOf(value))));
   const [address] = addresses.found;
   const phones = assignNumbers(numbers.found);
   const names = [identity.findings.name?.value, identity.latinName].filter((name) => name !== undefined);

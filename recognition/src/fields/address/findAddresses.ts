@@ -19,7 +19,8 @@ import { addressParts, koreanAddressStart } from './addressParts';
 
 const OFFICE = `(?:${HEAD_OFFICE}|(?:[가-힣\\d]{1,4} ?|[a-z&]+ )?${OTHER_OFFICE})(?![a-z])`;
 const LABEL = new RegExp(`^(?:[[(]?(?:${OFFICE}|${ADDRESS_LABEL}(?![a-z]))[ .:)\\]|/·]*)+`, 'i');
-const LETTER_OR_ICON = /^[^\d\s#([우][ .:)|]+(?!O\.? ?Box)|^[가-힣](?=[\dA-Z#][^가-힣]*$)/;
+const LETTER_OR_ICON =
+  /^[^\d\s#([우][ .:)|]+(?!O\.? ?Box)|^A(?=\d{2,} [A-Z가-힣])|^[가-힣](?=[\dA-Z#][^가-힣]*$)/;
 const IS_HEAD_OFFICE = new RegExp(`^\\W*${HEAD_OFFICE}`, 'i');
 const OTHER_MATTER = new RegExp(`\\b${LATIN_TITLE}\\b|\\d:\\d\\d|계좌|등록번호|사업자|출구`, 'i');
 /** A line break inside brackets, before a street number, or after a comma. */

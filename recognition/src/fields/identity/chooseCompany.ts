@@ -27,7 +27,8 @@ const SURE_LEAD = 1.5;
 
 const NAMES_A_TRADE = new RegExp(`.${TRADE}$|^${TRADE} |. ${LATIN_TRADE}$`, 'i');
 /** A logo's emblem, read as a character before the name. */
-const EMBLEM = /^(?:[^가-힣(] (?=[가-힣(])|[^A-Za-z(] (?=[A-Z(])|\S (?=주식회사|\(주\).)|[^\p{L}\p{N}(]+)/u;
+const EMBLEM =
+  /^(?:[^가-힣(] (?=[가-힣(])|[^A-Za-z(] (?=[A-Z(])|[^가-힣(]+ (?=(?:주식회사 ?|\(주\) ?)[가-힣])|([A-Z]) (?=\1[A-Za-z]{3})|[^\p{L}\p{N}(]+)/u;
 
 const LEADING_KIND = new RegExp(`^(?:${INSTITUTION}|${TRADE}) `);
 
@@ -95,6 +96,8 @@ function cluesOnCard(candidate: Candidate, all: Candidate[], card: Surroundings)
     !hasHangul(other.text) && other.kind === 'organisation' && distance(piece, other.phrases[0].piece) < 0.5;
   return [
     [prominence(piece, card.ordinarySize), 2.5],
+    // A few words in sign-sized print are a shop's name, even if they read like a slogan.
+    [kind === 'remark' && text.length < 10 && prominence(piece, card.ordinarySize) > 0.6, 2],
     [card.domainNames.some((domain) => soundsAlike(name, domain)), 2.5],
     // A logo gives way to the full name that it stands for, and lends it weight.
     [namesakes.length > 0, namesakes.some(isFuller) ? -1 : 2],

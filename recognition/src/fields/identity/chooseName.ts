@@ -45,7 +45,11 @@ function byLayout(candidate: NameCandidate, titles: Map<Piece, Piece[]>, card: S
   ]);
 }
 
-function bySpelling({ name, script }: NameCandidate, all: NameCandidate[], card: Surroundings): number {
+function bySpelling(
+  { name, script, piece }: NameCandidate,
+  all: NameCandidate[],
+  card: Surroundings,
+): number {
   const namesIn = (wanted: NameCandidate['script']): string[] =>
     all.filter((other) => other.script === wanted && other.shape > 1).map((other) => other.name);
   const inMailbox = Math.min(1, lettersExplainedBy(name)(card.mailbox) / 6);
@@ -53,6 +57,13 @@ function bySpelling({ name, script }: NameCandidate, all: NameCandidate[], card:
     [inMailbox, card.isKorean && script === 'latin' ? 1 : 3],
     [script === 'hangul' && namesIn('latin').some((latin) => spellsName(latin, name)), 3],
     [script === 'latin' && namesIn('hangul').some((hangul) => spellsName(name, hangul)), -3],
+    [
+      script === 'latin' &&
+        all.some(
+          (other) => other.script === 'hangul' && other.shape > 2 && closeness(piece, other.piece) === 1,
+        ),
+      -1.5,
+    ],
     [inMailbox === 0 && card.domainNames.some((domain) => soundsAlike(name, domain)), -2.5],
   ]);
 }

@@ -1,4 +1,4 @@
-import { best, type Finding, weigh } from '../evidence';
+import { bestAbove, type Finding, weigh } from '../evidence';
 import { closeness, continuations, distance, inReadingOrder, onOneRow } from '../layout/neighbours';
 import { hasHangul, type Piece } from '../layout/pieces';
 import { LATIN_LINE_OF_WORK, LINE_OF_WORK, LOOSE_KOREAN_UNIT } from '../vocabulary/departments';
@@ -45,7 +45,7 @@ export function chooseTitle(phrases: Phrase[], name: Piece[], isKorean: boolean)
       [nearAny(piece, name), 2.5],
       [hasHangul(piece.text) === isKorean, 1.2],
     ]);
-  const chosen = best(phrases, asTitle, 4);
+  const chosen = bestAbove(phrases, asTitle, 4);
   if (!chosen) return undefined;
 
   const unsure = chosen.kind !== 'title' || nearAny(chosen.piece, name) === 0;
@@ -91,7 +91,7 @@ export function chooseDept(
       [hasHangul(piece.text) === isKorean, 1.2],
     ]);
   const possible = phrases.filter(mayBeOne);
-  const chosen = best(possible, asDept, 3.4);
+  const chosen = bestAbove(possible, asDept, 3.4);
   if (!chosen) return undefined;
 
   const pieces = withNeighbours(chosen, possible, (a, b) => distance(a, b) < 0.6);

@@ -100,7 +100,7 @@ function startingWithTitle(piece: Piece): Phrase[] | undefined {
   if (!cut) return undefined;
   const following = koreanPhrases(cut.tail);
   // 책임 시공 and 대표 메뉴 begin with a title's word and are none.
-  return following[0]?.kind === 'other' && cut.tail.text.length > 1
+  return following[0]?.kind === 'other' && /[가-힣]{2}/.test(cut.tail.text)
     ? undefined
     : [{ kind: 'title', piece: cut.head }, ...following];
 }

@@ -1,3 +1,5 @@
+import { meanOf } from '../../statistics';
+import { printSize } from '../layout/neighbours';
 import { around, hasHangul, type Piece, slice } from '../layout/pieces';
 import { asKoreanName, asLatinName, BUSINESS_WORD } from './nameShapes';
 import type { Phrase } from './phrase';
@@ -39,20 +41,26 @@ const SCRIPTS = [
   { script: 'hanja', token: /\p{sc=Han}/gu, joint: /^ ?$/, lengths: [2, 5], asName: (): number => 1 },
   {
     script: 'latin',
-    token: /\p{sc=Latin}(?:[\p{sc=Latin}'’-]|\.-)*\.?/gu,
+    token: /\p{sc=Latin}(?:(?!(?<=\p{Ll}{2})\p{Lu})[\p{sc=Latin}'’-]|\.-)*\.?/gu,
     joint: /^[,)]? ?\(?$/,
     lengths: [2, 5],
     asName: (name: string): number => (/^\p{Lu}/u.test(name) ? asLatinName(name) : asLatinName(name) - 2),
   },
 ] satisfies ({ script: NameCandidate['script']; lengths: [number, number] } & Record<string, unknown>)[];
 
+const FAINT = 0.65;
+const SMALLER = 0.7;
+
 /** What it costs to cut a name from the phrase next to it, with `joint` printed between them. */
-function costOfCut(name: string, neighbour: Phrase | undefined, joint: string): number {
+function costOfCut(name: Piece, neighbour: Phrase | undefined, joint: string): number {
   if (!neighbour) return 0;
   const { kind, piece } = neighbour;
   if (kind === 'title' || kind === 'credential') return 0;
-  if (hasHangul(name) !== hasHangul(piece.text) && !/^\d/.test(piece.text)) return joint ? 0 : 1;
+  if (hasHangul(name.text) !== hasHangul(piece.text) && !/^\d/.test(piece.text)) return joint ? 0 : 1;
   if (/[|/·:(]/.test(joint)) return kind === 'other' || kind === 'remark' ? 1 : 0;
+  // Hanja and icons are read as faint Hangul, and a change of size parts words as a space does.
+  if (meanOf(piece.confidences, Number) < FAINT || printSize(piece) < printSize(name) * SMALLER)
+    return kind === 'dept' ? 0 : 2 - Number(joint !== '');
   const costs = { dept: 0.5, organisation: 1.5, other: 2.5, remark: 2.5 };
   return costs[kind] + (joint ? 0 : 3);
 }
@@ -77,23 +85,27 @@ export function nameCandidates(line: Piece): NameCandidate[] {
   return SCRIPTS.flatMap(({ script, token, joint, lengths, asName }) =>
     runsOf(text, token, joint, lengths).flatMap(({ start, end }) => {
       const printed = text.slice(start, end);
-      const name = script === 'latin' ? printed : printed.replaceAll(' ', '');
+      const name =
+        script === 'latin'
+          ? printed.replace(/^(\S*?\p{Ll}{2})(?=\p{Lu}\S*$)/u, '$1 ')
+          : printed.replaceAll(' ', '');
       const [before = ''] = /[^\p{L}\p{N}]*$/u.exec(text.slice(0, start)) ?? [];
       const [after = ''] = /^[^\p{L}\p{N}]*/u.exec(text.slice(end)) ?? [];
       const isJoined = (start > 0 && !before) || (end < text.length && !after);
       const ownShape =
         asName(name) -
-        Number(/[가-힣]{2} /.test(printed)) -
+        Number(/[가-힣]{2} |^[A-Za-z]+$/.test(printed)) -
         5 * Number(printed.includes('(') !== printed.includes(')'));
       if (ownShape < (isJoined ? 2 : HOPELESS)) return [];
 
+      const piece = slice(line, start, end);
       const shape =
         ownShape -
         Number(script === 'latin' && leavesOutAWord(text, { start, end })) * 2 -
-        costOfCut(name, phrasesOf(slice(line, 0, start)).at(-1), before) -
-        costOfCut(name, phrasesOf(slice(line, end))[0], after);
+        costOfCut(piece, phrasesOf(slice(line, 0, start)).at(-1), before) -
+        costOfCut(piece, phrasesOf(slice(line, end))[0], after);
       if (shape < HOPELESS) return [];
-      return { name, script, piece: slice(line, start, end), line, others: around(line, start, end), shape };
+      return { name, script, piece, line, others: around(line, start, end), shape };
     }),
   );
 }

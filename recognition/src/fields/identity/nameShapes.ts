@@ -1,6 +1,7 @@
 import { splitName } from '@inyeon/contract';
 import { weigh } from '../evidence';
 import { latinLetters } from '../spelling/romanisedNames';
+import { differByOneLetter } from '../spelling/syllables';
 import { SENTENCE } from '../vocabulary/decoys';
 import { KOREAN_UNIT, LATIN_LINE_OF_WORK, LATIN_UNIT } from '../vocabulary/departments';
 import {
@@ -45,10 +46,13 @@ function asGivenSyllable(syllable: string): number {
 export function asKoreanName(name: string): number {
   const { family, given } = splitName(name);
   const surnames = COMMON_SURNAMES + OTHER_SURNAMES + RARE_SURNAMES;
+  const mayBeMisread =
+    !surnames.includes(family) &&
+    [...COMMON_SURNAMES.slice(0, 5)].some((surname) => differByOneLetter(family, surname));
   return weigh([
     [family.length === 2 || COMMON_SURNAMES.includes(family), 2],
     [family.length === 1 && OTHER_SURNAMES.includes(family), 1.2],
-    [family.length === 1 && !surnames.includes(family), -2.5],
+    [family.length === 1 && !surnames.includes(family), mayBeMisread ? -1 : -2.5],
     ...[...given].map((syllable): [number, number] => [asGivenSyllable(syllable), 2 / given.length]),
     [given.length === 2, 1.5],
     [given.length > 2, -1],

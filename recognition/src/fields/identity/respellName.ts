@@ -14,7 +14,7 @@ import { asKoreanName } from './nameShapes';
 
 const SURNAMES = COMMON_SURNAMES + OTHER_SURNAMES;
 const GIVEN_SYLLABLES = COMMON_GIVEN_SYLLABLES + OTHER_GIVEN_SYLLABLES;
-/** A name that scores less is short, or holds a syllable that names seldom have. */
+/** A name that scores less holds a syllable that names seldom have. */
 const USUAL_NAME = 3.6;
 /** A mailbox has to spell about this much of a name to confirm it, or this much more to overrule it. */
 const CONVINCING_LETTERS = 5;
@@ -74,5 +74,5 @@ export function respellName(
   const meant = meantName(candidate, latinName, mailbox);
   if (meant) return { ...asRead, value: meant, corrected: true, unsure: true };
   const contradicted = latinName?.split(' ').every((word) => !LATIN_GIVEN_NAMES.has(latinLetters(word)));
-  return { ...asRead, unsure: contradicted === true || asKoreanName(name) < USUAL_NAME };
+  return { ...asRead, unsure: contradicted === true || name.length === 2 || asKoreanName(name) < USUAL_NAME };
 }

@@ -1,5 +1,5 @@
 import { clamp, median } from '../../statistics';
-import { best } from '../evidence';
+import { bestAbove } from '../evidence';
 import { bottomOf, type Box, type Piece, rightOf } from './pieces';
 
 const middleOf = (box: Box): number => box.top + box.height / 2;
@@ -26,7 +26,7 @@ export function inReadingOrder(a: Piece, b: Piece): number {
 }
 
 export function nearest(piece: Piece, others: Piece[], within: number): Piece | undefined {
-  return best(
+  return bestAbove(
     others.filter((other) => other !== piece),
     (other) => -distance(piece, other),
     -within,

@@ -47,7 +47,7 @@ export function splitAt(piece: Piece, cuts: number[]): Piece[] {
 }
 
 /** Replaces each character by any number of others, which inherit its place and confidence. */
-export function mapCharacters(piece: Piece, replace: (character: string, index: number) => string): Piece {
+function mapCharacters(piece: Piece, replace: (character: string, index: number) => string): Piece {
   const replaced = piece.text.split('').map(replace);
   const spread = (values: number[]): number[] =>
     replaced.flatMap((text, index) => Array<number>(text.length).fill(values[index] ?? 0));

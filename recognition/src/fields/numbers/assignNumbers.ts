@@ -1,5 +1,6 @@
 import type { PhoneField } from '@inyeon/contract';
-import { best, weigh } from '../evidence';
+import { bestOf } from '../../statistics';
+import { bestAbove, weigh } from '../evidence';
 import type { NumberLabel } from '../vocabulary/labels';
 import type { PrintedNumber } from './findNumbers';
 
@@ -37,14 +38,14 @@ function guessFax(others: PrintedNumber[], phone: PrintedNumber | undefined): Pr
 
 export function assignNumbers(numbers: PrintedNumber[]): Record<PhoneField, PrintedNumber | undefined> {
   const landlines = numbers.filter((number) => !isMobile(number));
-  const mobile = best(numbers.filter(isMobile), (number) =>
+  const mobile = bestOf(numbers.filter(isMobile), (number) =>
     weigh([
       [says(number, 'mobile'), 1],
       [number.value.startsWith('+82'), 0.5],
       [number.unsure, -2],
     ]),
   );
-  const phone = best(landlines, asPhone, -5);
+  const phone = bestAbove(landlines, asPhone, -5);
   const others = landlines.filter((number) => number !== phone);
   const fax = landlines.find((number) => says(number, 'fax')) ?? guessFax(others, phone);
   // American numbers do not tell their type, so beside icons the first may as well be the mobile.

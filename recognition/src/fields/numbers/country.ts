@@ -1,5 +1,6 @@
 import type { CountryCode } from '@inyeon/contract';
-import { best, weigh } from '../evidence';
+import { bestOf } from '../../statistics';
+import { weigh } from '../evidence';
 import { COUNTRIES, POSTCODE_SHAPES, PROVINCES_BY_AREA_CODE } from '../vocabulary/places';
 import { anyOf } from '../vocabulary/words';
 
@@ -13,7 +14,7 @@ const SIGNS = COUNTRIES.map(({ code, callingCode, domain, places }) => ({
 /** The country in which the card's numbers are dialled as they are printed. */
 export function countryOf(print: string): CountryCode {
   const koreanWords = print.match(/[가-힣]{3}/g)?.length ?? 0;
-  const likeliest = best(SIGNS, ({ code, number, host, place }) =>
+  const likeliest = bestOf(SIGNS, ({ code, number, host, place }) =>
     weigh([
       [number.test(print), 3],
       [place.test(print), 2],

@@ -37,7 +37,7 @@ const SHAPED_LIKE_A_NUMBER =
   /^(?:\(?0\d{1,3}[). -]{1,3}\d{2,5}[. -]{1,3}\d{3,5}|1[568]\d\d[.-]\d{4}|\+[\d ().-]{8,18}\d)(?![\d-])/;
 const ANY_DIGITS = /^\(?\d(?:[ ().-]{0,3}\d){6,13}/;
 const TAIL =
-  /^(?: ?[~,/-] ?\d{1,4}(?![\d.)-]| \d{3}| ?[층호F])| ?\(\d{1,4}\)(?![ -]?\d)|[ ,]*\(?(?:내선|교환|구내|ext|x)(?:번호)?[ .:]*\d{1,5}번?\)?| ?\(?[代대]\)| ?번(?![가-힣]))+/i;
+  /^(?: ?[~,/-] ?\d{1,4}(?![\d.)-]| \d{3}| ?[층호F])| ?\(\d{1,4}\)(?![ -]?\d)|[ ,]*\(?(?:내선|교환?|구내|ext|x)(?:번호)?[ .:]*\d{1,5}번?\)?| ?\(?[代대]\)| ?번(?![가-힣]))+/i;
 
 /** The number with which the text begins. `added` characters at its start are not on the card. */
 function readValid(text: string, country: CountryCode, added = 0): Reading | undefined {

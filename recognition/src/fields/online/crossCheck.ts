@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
-import { best, type Finding, weigh } from '../evidence';
+import { bestOf } from '../../statistics';
+import { bestAbove, type Finding, weigh } from '../evidence';
 import { type Piece, weakestReading } from '../layout/pieces';
 import { dictionaryOf, outlineOf } from '../spelling/latinWords';
 import { lettersExplainedBy } from '../spelling/romanisedNames';
@@ -52,7 +53,7 @@ export function checkHost(finding: Finding, addresses: Finding[], print: Piece[]
 
   const printedWords = print.flatMap(({ text }) => text.toLowerCase().match(/[a-z]{4,}/g) ?? []);
   const twins = addresses.filter(({ value }) => isNear(hostOf(value)));
-  const likeliest = best([finding, ...twins], (twin) => trustIn(twin, printedWords)) ?? finding;
+  const likeliest = bestOf([finding, ...twins], (twin) => trustIn(twin, printedWords)) ?? finding;
   const settled = wellKnown ?? speltAsPrinted(hostOf(likeliest.value), printedWords);
   const owner = ownerOf(settled);
   const nearlyPrinted =
@@ -98,12 +99,9 @@ export function checkMailbox(email: Finding & { mayBeginWithLabel: boolean }, na
     .replace(/(?<=\d)o(?=\d)/g, '0')
     .replace(/(?<=\d)l(?=\d)/g, '1');
   // One more letter explained is chance; a repair has to complete a part of the name.
-  const repaired =
-    best(
-      misreadingsOf(mailbox),
-      (other) => explained(other) - 2 * (other.length - mailbox.length),
-      Math.max(explained(mailbox) + 1, LONGEST_INITIALS),
-    ) ?? mailbox;
+  const unexplained = mailbox.length - explained(mailbox);
+  const likeliest = bestAbove(misreadingsOf(mailbox), explained, LONGEST_INITIALS) ?? mailbox;
+  const repaired = likeliest.length - explained(likeliest) < unexplained - 1 ? likeliest : mailbox;
   const isGuess =
     (hasLabel && explained(repaired) === 0) ||
     repaired.length > mailbox.length ||

@@ -2,7 +2,7 @@ import { PUBLIC_MAIL_HOSTS, SOCIAL_HOSTS, TOP_LEVEL_DOMAIN } from '../vocabulary
 
 const DOT = '(?: ?[.,·] ?)';
 /** A dot may be read as a space, or not at all, before the commonest endings. */
-const ENDING = `(?:[., ]{0,2}(?:c[o0]|or|go|ac|re|ne|pe)[., ]{0,2}k[rti]?|${DOT}${TOP_LEVEL_DOMAIN}(?:\\.[a-z]{2})?| ?(?:com|net))(?:(?![a-z\\d@-]|\\.[a-z]{2})|(?=www\\.|http|(?:tel|fax)\\W*\\d))`;
+const ENDING = `(?:[., ]{0,2}(?:c[o0]|or|go|ac|re|ne|pe)[., ]{0,2}k[rti]?|${DOT}${TOP_LEVEL_DOMAIN}(?:\\.[a-z]{2})?| ?(?:com|net))(?:(?![a-z\\d@-]|\\.[a-z]{2})|(?=(?:w\\.)?(?:www\\.|http)|(?:tel|fax)\\W*\\d))`;
 
 /** A pattern for a host name as it is read, stray spaces and all. */
 export const PRINTED_HOST = `[a-z\\d](?: ?(?!www|http)[a-z\\d-]){0,40}?(?:${DOT}(?!www)[a-z\\d-]{1,40}?){0,3}?${ENDING}`;

@@ -9,7 +9,8 @@ const REPAIRS: [RegExp, string][] = [
   [/(?<=-)[gq][il1]{1,2}I?\b/g, 'gil'],
   [/(?<=[a-z]-)o(?=,)/g, 'ro'],
   [/(?<=[sS]tra)B(?=e\b)/g, 'ß'],
-  [/(?<=\b(?:[A-Z]{2,}|Head|Director))of\b/g, ' of'],
+  [/(?<=\b(?:[A-Z]{2,}|Head|Director))of(?![a-z])/g, ' of'],
+  [/(?<= )of(?=[A-Z])/g, 'of '],
   [/(?<=(?<![\w&'./])[B-HJ-Z]) (?=[a-z]{4})/g, ''],
 ];
 
@@ -49,14 +50,20 @@ function inCaseOf(printed: string, word: string): string {
   return /^[A-Z]/.test(printed) ? word.charAt(0).toUpperCase() + word.slice(1) : word;
 }
 
-export function repairLatinWords(piece: Piece, ...dictionaries: Dictionary[]): Piece {
+export function repairLatinWords(piece: Piece, common: Dictionary, ofCard?: Dictionary): Piece {
   const repaired = REPAIRS.reduce(
     (result, [misread, meant]) => replaceIn(result, misread, () => meant),
     piece,
   );
-  return replaceIn(repaired, /(?<!\p{L})[A-Za-z]{5,}(?!\p{L})/gu, (printed) => {
+  const isKnown = (word: string): boolean =>
+    common.has(outlineOf(word)) || /^(?:[A-Z]{2,}|Team|Vice|Head|Inc|Ltd)$/.test(word);
+  const spaced = replaceIn(repaired, /\b(?:[A-Z][a-z]+)+[A-Z][A-Za-z]+\b/g, (joined) => {
+    const parts = joined.split(/(?<=[a-z])(?=[A-Z])/);
+    return parts.every(isKnown) || /(?:Road|Street|Lane|Avenue)$/.test(joined) ? parts.join(' ') : joined;
+  });
+  return replaceIn(spaced, /(?<!\p{L})[A-Za-z]{5,}(?!\p{L})/gu, (printed) => {
     const outline = outlineOf(printed);
-    const known = dictionaries.map((dictionary) => dictionary.get(outline)).find(Boolean);
+    const known = common.get(outline) ?? ofCard?.get(outline);
     // The reader loses letters but seldom adds one.
     return known && known.length >= printed.length ? inCaseOf(printed, known) : printed;
   });

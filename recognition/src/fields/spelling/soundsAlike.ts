@@ -19,8 +19,16 @@ const SOUND_CLASSES: [RegExp, string][] = [
   [/(.)\1+/g, '$1'],
 ];
 
-const inLatin = (text: string): string =>
-  latinLetters(text.replace(/[가-힣]/g, (syllable) => romanize(syllable)));
+/** The library is slow, and there are only so many syllables. */
+const romanised = new Map<string, string>();
+
+function romanise(syllable: string): string {
+  const latin = romanised.get(syllable) ?? romanize(syllable);
+  romanised.set(syllable, latin);
+  return latin;
+}
+
+const inLatin = (text: string): string => latinLetters(text.replace(/[가-힣]/g, romanise));
 const consonantsOf = (latin: string): string =>
   SOUND_CLASSES.reduce((sounds, [letters, sound]) => sounds.replace(letters, sound), latin);
 

@@ -36,7 +36,7 @@ export const ENDORSEMENT = new RegExp(
 /** Opening hours, accounts and other notices. */
 export const NOTICE = new RegExp(
   `\\d:\\d\\d|\\d{3}-\\d\\d|${anyOf(`
-    영업시간 진료시간 운영시간 상담시간 휴무 휴진 평일 공휴일 연중무휴 계좌 예금주 사업자 등록번호 문의 환영 가능 무료 취급 품목 각종
+    영업시간 진료시간 운영시간 상담시간 휴무 휴진 평일 공휴일 연중무휴 계좌 예금주 사업자 등록번호 문의 환영 가능 무료 취급 품목 배달 각종
   `)}`,
 );
 

@@ -1,0 +1,53 @@
+import { onOneRow } from './neighbours';
+import { bottomOf, type Piece, rightOf, slice } from './pieces';
+
+/** Between two boxes, in line heights. */
+const WORD_GAP = 0.18;
+const LETTER_SPACING = 1.5;
+const SAME_SIZE = 1.18;
+
+function carriesOn(line: Piece, next: Piece): boolean {
+  const [smaller = 0, larger = 0] = [line.box.height, next.box.height].sort((a, b) => a - b);
+  const isLetterSpaced = /^[가-힣](?: [가-힣]){1,3}$/.test(`${line.text} ${next.text}`);
+  const gap = next.box.left - rightOf(line.box);
+  if (isLetterSpaced) return larger < smaller * SAME_SIZE && gap < larger * LETTER_SPACING;
+  // A character on its own is more often an icon or an emblem than part of a word.
+  return (
+    larger < smaller * SAME_SIZE &&
+    gap < larger * WORD_GAP &&
+    ![line, next].some(({ text }) => /^[^&/|,:]$/.test(text))
+  );
+}
+
+function joined(line: Piece, next: Piece): Piece {
+  const top = Math.min(line.box.top, next.box.top);
+  const height = Math.max(bottomOf(line.box), bottomOf(next.box)) - top;
+  return {
+    text: `${line.text} ${next.text}`,
+    confidences: [...line.confidences, 1, ...next.confidences],
+    centres: [...line.centres, (rightOf(line.box) + next.box.left) / 2, ...next.centres],
+    box: { left: line.box.left, top, width: rightOf(next.box) - line.box.left, height },
+  };
+}
+
+/** Where two boxes overlap, the last character of one is read again as the first of the next. */
+function withoutEcho(line: Piece, next: Piece): Piece {
+  const apart = Math.abs((next.centres[0] ?? 0) - (line.centres.at(-1) ?? 0));
+  const isEcho = line.text.endsWith(next.text.charAt(0)) && apart < line.box.height / 2;
+  return isEcho ? slice(next, 1) : next;
+}
+
+/** Joins the parts of a printed line that were detected apart. */
+export function joinFragments(fragments: Piece[]): Piece[] {
+  const lines: Piece[] = [];
+  for (const fragment of fragments.toSorted((a, b) => a.box.left - b.box.left)) {
+    const at = lines.findLastIndex(
+      (line) => onOneRow(line, fragment) && rightOf(line.box) < fragment.box.left + fragment.box.height,
+    );
+    const line = lines[at];
+    const next = line ? withoutEcho(line, fragment) : fragment;
+    if (line && carriesOn(line, next)) lines[at] = joined(line, next);
+    else lines.push(next);
+  }
+  return lines;
+}
