@@ -2,7 +2,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { present, selectViewed } from '../cards/seenCards';
 import { cards } from '../cards/tables';
-import { scopeCovers } from '../cards/visibility';
+import { openTo } from '../cards/visibility';
 import { users } from '../company/tables';
 import type { UserRow } from '../company/tables';
 import type { Queries } from '../db/database';
@@ -15,10 +15,10 @@ const Place = z.tuple([z.string(), z.int()]);
 
 /** Moves between teams open and lock cards without changing them, so a cursor holds only while this stays the same. */
 async function reachOf(db: Queries, member: UserRow): Promise<string> {
-  const { rows } = await db.execute(sql`
-    select ${users.id}, scope from ${users}, unnest('{lead,team}'::share_scope[]) as scope
-    where ${eq(users.companyId, member.companyId)} and ${scopeCovers(sql`scope`, users.id, member)}
-    order by 1, 2`);
+  const ownerLists = openTo(member).flatMap(({ owners }) =>
+    owners ? sql`array(select ${users.id} from ${users} where ${owners} order by 1)` : [],
+  );
+  const { rows } = await db.execute(sql`select json_build_array(${sql.join(ownerLists, sql`, `)})`);
   return digest(member.id + JSON.stringify(rows));
 }
 
