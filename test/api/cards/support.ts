@@ -63,8 +63,8 @@ export async function addCapture(server: TestServer, person: Person) {
 }
 
 /** Downloads an export and reads it with a library that shares no code with its writer. */
-export async function exported(person: Person, filter: Record<string, string>) {
-  const response = await person.request(`/cards/export.xlsx?${new URLSearchParams(filter)}`);
+export async function exported(person: Person, path: string) {
+  const response = await person.request(path);
   const { worksheets } = await new ExcelJS.Workbook().xlsx.load(await response.arrayBuffer());
   const [headings, ...values] = worksheets[0].getSheetValues().filter(Boolean) as string[][];
   const rows = values.map((row) => Object.fromEntries(row.flatMap((value, at) => [[headings[at], value]])));

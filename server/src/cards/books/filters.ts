@@ -29,6 +29,9 @@ function contentsOf(viewer: Viewer, book: Book): CardSet[] {
 export const hasTerms = (text: SQLWrapper, query: string): SQL | undefined =>
   and(...searchTerms(query).map((term) => sql`${text} like ${`%${term.replace(/[\\%_]/g, '\\$&')}%`}`));
 
+// ISO 8601 allows years and offsets that PostgreSQL refuses to parse.
+const asTime = (instant: string): SQL => sql`to_timestamp(${Date.parse(instant) / 1000})`;
+
 const given = <Value>(
   value: Value | undefined,
   condition: (value: Value) => SQL | undefined,
@@ -44,8 +47,8 @@ export function selectionFor(
   const inside = and(
     given(tag, (value) => listHolds(cards.tags, value)),
     given(ownerId, (value) => eq(cards.ownerId, value)),
-    given(from, (value) => gte(cards.createdAt, value)),
-    given(to, (value) => lt(cards.createdAt, value)),
+    given(from, (value) => gte(cards.createdAt, asTime(value))),
+    given(to, (value) => lt(cards.createdAt, asTime(value))),
   );
   const where = and(
     isNull(cards.deletedAt),

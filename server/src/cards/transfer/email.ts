@@ -37,9 +37,7 @@ export async function emailCard(
   await mailer
     .send({
       to: address.value,
-      subject: [SUBJECTS[language](sender.name), chosen.name || chosen.companyName]
-        .filter(Boolean)
-        .join(': '),
+      subject: `${SUBJECTS[language](sender.name)}: ${card.name || card.companyName}`,
       text: toMessage(chosen, language),
       attachments: [
         { filename: 'card.vcf', content: toVCard(chosen), contentType: 'text/vcard; charset=utf-8' },
