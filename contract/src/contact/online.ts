@@ -24,7 +24,7 @@ const remark = (text: string): string => text.replace(/^[ ,;/<>]+|[ ,;/<>]+$/g, 
 
 export function correctEmail(text: string): Correction {
   const line = plain(text)
-    .replace(/^(?:mailto|e-?mail|이메일|메일) ?: ?|^(?:e-?mail|e|이메일|메일)\.? (?=[^ @.]+\S*@)/i, '')
+    .replace(/^(?:mailto|e-?mail|이메일|메일) ?: ?|^(?:e-?mail|e|이메일|메일)\.? (?=[^ @.]\S*@)/i, '')
     .replace(/ ?([@.]) ?/g, '$1');
   const parts = /^(?:([^@<]*)<)?([^ @<]+)@([^ @>;/]*[^ @>;/.,])\.?(?![^ >;/,])(.*)$/.exec(line);
   if (!parts) return asWritten(text);

@@ -12,12 +12,6 @@ export interface Finding {
   confirmed?: boolean;
 }
 
-/** What one search took from the card, and the print that it left for the next. */
-export interface Search<Found> {
-  found: Found[];
-  rest: Piece[];
-}
-
 /** How far a clue holds (true, or a degree), and what it counts for. */
 export type Clue = [holds: boolean | number, weight: number];
 

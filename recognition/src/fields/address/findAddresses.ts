@@ -1,7 +1,7 @@
 import { withoutLegalForm } from '@inyeon/contract';
-import { type Finding, rank, type Search, weigh } from '../evidence';
+import { type Finding, rank, weigh } from '../evidence';
 import { continuations } from '../layout/neighbours';
-import { hasHangul, hasWords, type Piece, replaceIn, slice, splitAt } from '../layout/pieces';
+import { hasHangul, hasWords, type Piece, replaceIn, type Search, slice, splitAt } from '../layout/pieces';
 import { dictionaryOf, repairLatinWords } from '../spelling/latinWords';
 import { respell } from '../spelling/syllables';
 import { ENDORSEMENT } from '../vocabulary/decoys';

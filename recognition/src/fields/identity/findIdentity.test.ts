@@ -43,6 +43,7 @@ describe('the name', () => {
 
   it('is not changed by a free spelling of a vowel or by an English first name', () => {
     expect(identify('#김용수 ¶ Young-su Kim').name.value).toBe('김용수');
+    expect(identify('#이안 ¦ 대표 ¶ Ian Lee').name.value).toBe('이안');
     expect(identify('#김용수 ¶ David Kim').name).toMatchObject({ value: '김용수', unsure: false });
   });
 

@@ -71,8 +71,13 @@ export function respellName(
   if (script !== 'hangul') return asRead;
   if (spellsName(latinName ?? '', name) || spellsName(mailbox, name)) return { ...asRead, confirmed: true };
 
-  const meant = meantName(candidate, latinName, mailbox);
+  // An English first name says nothing of the Korean one.
+  const isEnglish = latinName?.split(' ').some((word) => LATIN_GIVEN_NAMES.has(latinLetters(word)));
+  const romanised = isEnglish ? undefined : latinName;
+  const meant = meantName(candidate, romanised, mailbox);
   if (meant) return { ...asRead, value: meant, corrected: true, unsure: true };
-  const contradicted = latinName?.split(' ').every((word) => !LATIN_GIVEN_NAMES.has(latinLetters(word)));
-  return { ...asRead, unsure: contradicted === true || name.length === 2 || asKoreanName(name) < USUAL_NAME };
+  return {
+    ...asRead,
+    unsure: romanised !== undefined || name.length === 2 || asKoreanName(name) < USUAL_NAME,
+  };
 }

@@ -1,7 +1,6 @@
 import type { Region } from '@inyeon/contract';
 import { clamp } from '../../statistics';
 import type { CardText, TextLine } from '../../types';
-import type { Search } from '../evidence';
 
 /** A line, or a stretch of one, that still knows where each character sits and how well it was read. */
 export type Piece = TextLine;
@@ -71,6 +70,12 @@ export function replaceIn(piece: Piece, pattern: RegExp, replace: (match: string
   return changes.size > 0
     ? mapCharacters(piece, (character, index) => changes.get(index) ?? character)
     : piece;
+}
+
+/** What one search took from the card, and the print that it left for the next. */
+export interface Search<Found> {
+  found: Found[];
+  rest: Piece[];
 }
 
 export interface Match<Found> {

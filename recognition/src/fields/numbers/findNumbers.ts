@@ -1,7 +1,7 @@
 import { type CountryCode, type ParsedPhone, parsePhone, repairDigits } from '@inyeon/contract';
-import type { Finding, Search } from '../evidence';
+import type { Finding } from '../evidence';
 import { leftNeighbour } from '../layout/neighbours';
-import { type Match, type Piece, slice, takeAll } from '../layout/pieces';
+import { type Match, type Piece, type Search, slice, takeAll } from '../layout/pieces';
 import { BEFORE_OTHER_NUMBER } from '../vocabulary/decoys';
 import type { NumberLabel } from '../vocabulary/labels';
 import { areaCodeOf, countryOf } from './country';

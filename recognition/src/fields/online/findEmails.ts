@@ -1,6 +1,6 @@
 import { correctField } from '@inyeon/contract';
-import type { Finding, Search } from '../evidence';
-import { type Match, type Piece, slice, takeAll } from '../layout/pieces';
+import type { Finding } from '../evidence';
+import { type Match, type Piece, type Search, slice, takeAll } from '../layout/pieces';
 import { MESSENGER } from '../vocabulary/decoys';
 import { EMAIL_LABEL } from '../vocabulary/labels';
 import { closeUpHost, PRINTED_HOST } from './hosts';
