@@ -18,6 +18,7 @@ body * {
 }
 
 /* Tailwind's reset would make these too pale. */
-body :is(input, textarea)[placeholder]::placeholder {
+body :is(input, textarea):placeholder-shown,
+body :is(input, textarea)::placeholder {
   color: rgb(var(--fg-faint));
 }

@@ -18,7 +18,7 @@ export function DawnPanel({
   const id = useId();
   return (
     <View className={clsx('overflow-hidden rounded-panel bg-dawn-a', className)} {...rest}>
-      <View aria-hidden className="pointer-events-none absolute inset-0">
+      <View aria-hidden className="pointer-events-none absolute inset-0 web:-z-10">
         <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={id} x1={0.35} y1={1} x2={0.65} y2={0}>

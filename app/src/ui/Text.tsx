@@ -54,7 +54,7 @@ export function Text({
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={2}
-      className={clsx(SIZES[variant], TONES[tone], font, className)}
+      className={clsx('web:min-w-0', SIZES[variant], TONES[tone], font, className)}
       {...rest}
     />
   );

@@ -16,6 +16,7 @@ type SharedProp =
   | 'contentContainerStyle'
   | 'keyboardShouldPersistTaps'
   | 'refreshControl'
+  | 'role'
   | 'testID';
 
 export interface VirtualListProps<Item> extends Pick<FlashListProps<Item>, SharedProp> {

@@ -33,14 +33,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The preset's Modal never reports that it has gone, as the real one does on iOS.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
-  const { Component, createElement } = require('react');
+  const { Component } = require('react');
+  const { jsx } = require('react/jsx-runtime');
   class Modal extends Component {
     componentDidUpdate({ visible }) {
       if (visible && !this.props.visible && require('react-native').Platform.OS === 'ios')
         this.props.onDismiss?.();
     }
     render() {
-      return this.props.visible === false ? null : createElement('Modal', this.props);
+      return this.props.visible === false ? null : jsx('Modal', this.props);
     }
   }
   return { __esModule: true, default: Modal };
