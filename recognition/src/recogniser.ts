@@ -1,57 +1,78 @@
+import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { RecognitionError } from './errors';
 import { extractFields } from './fields';
 import { flattenCard } from './flatCard';
 import { loadDetector } from './networks/detector';
 import { loadReader } from './networks/reader';
-import { encodeCardImages } from './photo/cardImages';
+import { Runtime } from './networks/runtime';
+import { isBlurred } from './photo/blur';
+import { encodeCardImages, type CardImages } from './photo/cardImages';
 import { decodePhoto } from './photo/decode';
-import type { Raster } from './photo/raster';
 import { loadQrReader } from './qrCodes';
-import { readCard } from './reading/readCard';
-import type { CardText, RecognisedCard } from './types';
+import { startReading } from './reading/readCard';
+import { meanOf, sumOf } from './statistics';
+import type { CardText, RecognisedCard, TextLine } from './types';
 
 const DEFAULT_THREADS = 2;
+const WARM_UP_PHOTO = new URL('../models/warm-up.jpg', import.meta.url);
+const CLEAR_LINE = 0.8;
+const FEWEST_CLEAR_LETTERS = 3;
 
 export interface RecogniserOptions {
-  /** How many cores one card may use. */
+  /** How many cores the networks may use. Each costs about 100 MB. */
   threads?: number;
 }
 
-/** Both methods keep the calling thread busy, and throw `RecognitionError` when the photo is at fault. */
+/** Both methods throw `RecognitionError` when the photo is at fault. Calls may overlap. */
 export interface Recogniser {
   recognise(bytes: Buffer): Promise<RecognisedCard>;
   readText(bytes: Buffer): Promise<CardText>;
 }
 
+/** A card that has been found and turned upright, and is being read. */
+interface OpenCard {
+  text: Promise<CardText>;
+  encodeImages(): Promise<CardImages>;
+}
+
 export async function createRecogniser({
   threads = Math.min(DEFAULT_THREADS, availableParallelism()),
 }: RecogniserOptions = {}): Promise<Recogniser> {
-  const [detector, reader, readCodes] = await Promise.all([
-    loadDetector(threads),
-    loadReader(threads),
-    loadQrReader(),
-  ]);
+  if (!Number.isInteger(threads) || threads < 1)
+    throw new RangeError('threads must be a whole number from 1 up.');
+  const runtime = new Runtime(threads);
+  const reader = await loadReader(runtime);
+  const detector = await loadDetector(runtime);
+  const readCodes = await loadQrReader();
 
-  async function read(bytes: Buffer): Promise<{ text: CardText; raster: Raster; isUpsideDown: boolean }> {
+  async function open(bytes: Buffer): Promise<OpenCard> {
     const { raster, boxes } = await flattenCard(detector, await decodePhoto(bytes));
-    const [codes, { lines, isUpsideDown }] = await Promise.all([
-      readCodes(raster),
-      readCard(reader, raster, boxes),
-    ]);
-    if (lines.length === 0 && codes.length === 0)
-      throw new RecognitionError(boxes.length > 2 ? 'too_blurred' : 'no_text');
-    return { text: { width: raster.width, height: raster.height, lines, codes }, raster, isUpsideDown };
+    const reading = await startReading(reader, raster, boxes);
+    const text = Promise.all([reading.lines, readCodes(raster)]).then(async ([lines, codes]) => {
+      if (codes.length > 0 || hasClearText(lines))
+        return { width: raster.width, height: raster.height, lines, codes };
+      throw new RecognitionError((await isBlurred(raster)) ? 'too_blurred' : 'no_text');
+    });
+    return { text, encodeImages: () => encodeCardImages(raster, reading.isUpsideDown) };
   }
 
-  return {
-    readText: async (bytes) => (await read(bytes)).text,
+  const recogniser: Recogniser = {
+    readText: async (bytes) => (await open(bytes)).text,
     async recognise(bytes) {
-      const { text, raster, isUpsideDown } = await read(bytes);
-      return {
-        ...extractFields(text),
-        ...(await encodeCardImages(raster, isUpsideDown)),
-      };
+      const { text, encodeImages } = await open(bytes);
+      const [reading, images] = await Promise.all([text.then(extractFields), encodeImages()]);
+      return { ...reading, ...images };
     },
   };
+  await recogniser.recognise(await readFile(WARM_UP_PHOTO));
+  return recogniser;
+}
+
+/** Wood grain and smudges read as stray, doubtful letters. */
+function hasClearText(lines: TextLine[]): boolean {
+  const clear = lines.filter(({ confidences }) => meanOf(confidences, Number) > CLEAR_LINE);
+  return (
+    sumOf(clear, ({ text }) => text.match(/[가-힣]|\w{3}/g)?.join('').length ?? 0) >= FEWEST_CLEAR_LETTERS
+  );
 }

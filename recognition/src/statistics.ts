@@ -26,14 +26,17 @@ export function bestOf<Item>(items: Iterable<Item>, scoreOf: (item: Item) => num
   return best;
 }
 
-export function indexOfLargest(values: ArrayLike<number>): number {
-  let largest = 0;
-  for (let index = 1; index < values.length; index++) {
-    if (values[index]! > values[largest]!) largest = index;
+export function indexOfLargest(values: Float32Array): number {
+  let place = 0;
+  let largest = -Infinity;
+  for (let index = 0; index < values.length; index++) {
+    if (values[index]! <= largest) continue;
+    place = index;
+    largest = values[index]!;
   }
-  return largest;
+  return place;
 }
 
 export function clamp(value: number, low: number, high: number): number {
-  return value < low ? low : value > high ? high : value;
+  return Math.max(low, Math.min(high, value));
 }

@@ -1,4 +1,5 @@
-import type { Point, Quad, Size } from './points';
+import { contains, directionOf, rectangle, type Point, type Quad, type Size } from './points';
+import { projectQuad, type Projection } from './projection';
 
 /** A rectangle about its centre, whose width runs in the direction of `angle` (radians, clockwise). */
 export interface Box extends Point, Size {
@@ -45,6 +46,11 @@ export function boxAround(points: readonly Point[], angle: number): Box {
   return { ...atOrigin, ...pointOf(atOrigin, (left + right) / 2, (top + bottom) / 2) };
 }
 
+/** The stretch of a box between two places along it, which may lie beyond its ends. */
+export function partOf(box: Box, start: number, end: number): Box {
+  return { ...box, ...pointOf(box, (start + end) / 2, 0), width: end - start };
+}
+
 export function elongation({ width, height }: Size): number {
   return width / height;
 }
@@ -58,4 +64,16 @@ export function turnBetween(from: number, to: number): number {
 export function turned(box: Box, quarters: number): Box {
   const size = quarters % 2 === 0 ? {} : { width: box.height, height: box.width };
   return { ...box, ...size, angle: box.angle + (quarters * Math.PI) / 2 };
+}
+
+/** The box that best stands for this one in another perspective, within a quarter turn of level. */
+export function projectBox(projection: Projection, box: Box): Box {
+  const corners = projectQuad(projection, cornersOf(box));
+  return boxAround(corners, turnBetween(0, directionOf(corners)));
+}
+
+/** Whether the line's text reaches the border of an image of this size. */
+export function runsOff(box: Box, { width, height }: Size): boolean {
+  const inner = rectangle(2, 2, width - 2, height - 2);
+  return [-1, 1].some((end) => !contains(inner, pointOf(box, (end * (box.width - box.height / 2)) / 2, 0)));
 }

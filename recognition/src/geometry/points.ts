@@ -8,6 +8,11 @@ export interface Size {
   height: number;
 }
 
+export interface Bounds extends Size {
+  left: number;
+  top: number;
+}
+
 /** Clockwise from the top left. */
 export type Quad = [Point, Point, Point, Point];
 
@@ -32,7 +37,7 @@ export function frameOf({ width, height }: Size): Quad {
   return rectangle(0, 0, width, height);
 }
 
-export function boundsOf(points: readonly Point[]): Size & { left: number; top: number } {
+export function boundsOf(points: readonly Point[]): Bounds {
   const xs = points.map((point) => point.x);
   const ys = points.map((point) => point.y);
   const left = Math.min(...xs);
@@ -50,4 +55,15 @@ export function contains([a, b, c, d]: Quad, point: Point): boolean {
 
 export function isConvex([a, b, c, d]: Quad): boolean {
   return isRightOf(a, b, c) && isRightOf(b, c, d) && isRightOf(c, d, a) && isRightOf(d, a, b);
+}
+
+/** The same shape in whole pixels, scaled so that its longer side has this length. */
+export function withLongSide({ width, height }: Size, side: number): Size {
+  const scale = side / Math.max(width, height);
+  return { width: Math.max(2, Math.round(width * scale)), height: Math.max(2, Math.round(height * scale)) };
+}
+
+/** The mean direction of the top and bottom sides. */
+export function directionOf([a, b, c, d]: Quad): number {
+  return Math.atan2(b.y - a.y + c.y - d.y, b.x - a.x + c.x - d.x);
 }

@@ -1,4 +1,6 @@
-import { attribute, type GraphNode, type OnnxModel, type Weights } from './onnxModel';
+import { attribute, type GraphNode, type OnnxModel } from './onnxModel';
+
+const FLOAT_BYTES = 4;
 
 /** The learnt `x · scale + shift` that Paddle puts on both sides of each activation. */
 interface Scaling {
@@ -20,12 +22,12 @@ export function foldElementwiseWork(model: OnnxModel): void {
     const rest = plusThree && model.chainAfter(plusThree, ['Clip', 'Mul', 'Div', 'Mul', 'Add']);
     if (!rest) continue;
     const activation = defineHardSwish(model, rest[2]!.outputs[0], convolution.outputs[0]);
-    foldForward(model, activation, rest.slice(3), model.weightsOf(convolution)[0]!.dims[0]!);
+    foldForward(model, activation, rest.slice(3), model.weightsOf(convolution)[1]!.byteLength / FLOAT_BYTES);
   }
 }
 
 function scalingOf(model: OnnxModel, nodes: GraphNode[]): Scaling {
-  const [scale, shift] = nodes.map((node) => model.weightsOf(node)[0]!.values[0]);
+  const [scale, shift] = nodes.map((node) => model.weightsOf(node)[0]!.getFloat32(0, true));
   return { scale: scale!, shift: shift! };
 }
 
@@ -51,12 +53,7 @@ function foldForward(model: OnnxModel, input: string, scaling: GraphNode[], chan
   const last = scaling.at(-1)!;
   for (const layer of model.consumersOf(last).filter(isUnpaddedConvolution)) {
     layer.inputs[0] = input;
-    reweigh(
-      model,
-      layer,
-      scale,
-      (bias, kernel) => bias + shift * kernel.reduce((sum, weight) => sum + weight),
-    );
+    reweigh(model, layer, scale, (bias, kernelSum) => bias + shift * kernelSum);
   }
   const scales = model.constant(new Float32Array(channels).fill(scale), [channels, 1, 1, 1]);
   const shifts = model.constant(new Float32Array(channels).fill(shift));
@@ -71,13 +68,16 @@ function reweigh(
   model: OnnxModel,
   convolution: GraphNode,
   scale: number,
-  newBias: (bias: number, kernel: Float32Array) => number,
+  newBias: (bias: number, kernelSum: number) => number,
 ): void {
-  const [kernels, biases] = model.weightsOf(convolution) as [Weights, Weights];
-  const size = kernels.values.length / biases.values.length;
-  const shifted = biases.values.map((bias, channel) =>
-    newBias(bias, kernels.values.subarray(channel * size, (channel + 1) * size)),
-  );
-  const scaled = kernels.values.map((weight) => weight * scale);
-  convolution.inputs.splice(1, 2, model.constant(scaled, kernels.dims), model.constant(shifted));
+  const [kernels, biases] = model.weightsOf(convolution) as [DataView, DataView];
+  const kernelSize = kernels.byteLength / biases.byteLength;
+  for (let bias = 0; bias < biases.byteLength; bias += FLOAT_BYTES) {
+    let kernelSum = 0;
+    for (let at = bias * kernelSize; at < (bias + FLOAT_BYTES) * kernelSize; at += FLOAT_BYTES) {
+      kernelSum += kernels.getFloat32(at, true);
+      kernels.setFloat32(at, kernels.getFloat32(at, true) * scale, true);
+    }
+    biases.setFloat32(bias, newBias(biases.getFloat32(bias, true), kernelSum), true);
+  }
 }

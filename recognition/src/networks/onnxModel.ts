@@ -20,7 +20,7 @@ const SCHEMA = `
   message Tensor { repeated int32 dims = 1; optional int32 type = 2; optional string name = 8; optional bytes raw = 9; }`;
 const codec = protobuf.parse(SCHEMA).root.lookupType('Model');
 
-const TENSOR_TYPE = { float: 1, int32: 6 };
+const TENSOR_TYPE = { float: 1, int64: 7 };
 const ATTRIBUTE_TYPE = { float: 1, integer: 2, integers: 7 };
 
 interface Tensor {
@@ -48,11 +48,6 @@ export interface GraphNode {
 
 interface ModelMessage {
   graph: { nodes: GraphNode[]; weights: Tensor[]; outputs: { name: string }[] };
-}
-
-export interface Weights {
-  dims: number[];
-  values: Float32Array;
 }
 
 export const attribute = {
@@ -96,17 +91,17 @@ export class OnnxModel {
     return chain;
   }
 
-  /** Copies of the node's constant inputs, in order. */
-  weightsOf(node: GraphNode): Weights[] {
+  /** The node's constant inputs, in order. Writing to them changes the model. */
+  weightsOf(node: GraphNode): DataView[] {
     return node.inputs
       .flatMap((name) => this.tensors.get(name) ?? [])
-      .map(({ dims, raw }) => ({ dims, values: new Float32Array(new Uint8Array(raw).buffer) }));
+      .map(({ raw }) => new DataView(raw.buffer, raw.byteOffset, raw.byteLength));
   }
 
   /** Stores a constant and returns its name. */
-  constant(values: Float32Array | Int32Array, dims = [values.length]): string {
+  constant(values: Float32Array | BigInt64Array, dims = [values.length]): string {
     const name = `constant ${this.tensors.size}`;
-    const type = values instanceof Int32Array ? TENSOR_TYPE.int32 : TENSOR_TYPE.float;
+    const type = values instanceof BigInt64Array ? TENSOR_TYPE.int64 : TENSOR_TYPE.float;
     this.tensors.set(name, { name, dims, type, raw: new Uint8Array(values.buffer) });
     return name;
   }

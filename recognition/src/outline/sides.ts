@@ -1,10 +1,15 @@
 import { boxAround, cornersOf, pointOf, turnBetween, type Box } from '../geometry/boxes';
+import { lineThrough, signedDistance, type Line } from '../geometry/lines';
 import { frameOf, type Size } from '../geometry/points';
+import { sumOf } from '../statistics';
+import type { Clue } from './clues';
 import type { Gradients } from './gradients';
-import { findStraightEdges, lineThrough, signedDistance, visibilityAlong, type Line } from './straightEdges';
+import { findStraightEdges, visibilityAlong } from './straightEdges';
 
 /** A side that cannot be seen is put this far from the text, as a share of the text's longer extent. */
 const GUESSED_MARGIN = 0.08;
+/** A line through this share of the text is a pattern behind the card, and takes up no candidate's place. */
+const MOST_CUT = 0.35;
 
 /** A line that might be one side of the card. */
 export interface Side {
@@ -17,23 +22,29 @@ export interface Side {
 }
 
 /** Every candidate for the two sides whose normal points roughly this way. */
-export function candidateSides(gradients: Gradients, text: Box[], normal: number): Side[] {
+export function candidateSides(gradients: Gradients, text: Clue[], normal: number): Side[] {
   const inks = text.map((box) =>
     cornersOf({ ...box, width: Math.max(1, box.width - 1.5 * box.height), height: box.height / 4 }),
   );
+  const placesAround = (line: Line): number[] =>
+    inks.map((corners) =>
+      Math.trunc(corners.filter((corner) => signedDistance(line, corner) > 0).length / 2 - 1),
+    );
+  const sparesText = (line: Line): boolean =>
+    sumOf(placesAround(line), (place, index) => (place === 0 ? text[index]!.share : 0)) < MOST_CUT;
   const toSide = (origin: Side['origin'], line: Line): Side => ({
     line,
     origin,
     visibility: origin === 'edge' ? visibilityAlong(line, gradients) : () => 0,
-    textPlaces: inks.map((corners) => {
-      const after = corners.filter((corner) => signedDistance(line, corner) > 0).length;
-      return Math.trunc(after / 2 - 1);
-    }),
+    textPlaces: placesAround(line),
   });
   return [
-    ...findStraightEdges(gradients, normal).map((line) => toSide('edge', line)),
+    ...findStraightEdges(gradients, normal, sparesText).map((line) => toSide('edge', line)),
     ...borders(gradients, normal).map((line) => toSide('border', line)),
-    ...guesses(text, normal).map((line) => toSide('guess', line)),
+    ...guesses(
+      text.filter((clue) => clue.isTrusted),
+      normal,
+    ).map((line) => toSide('guess', line)),
   ];
 }
 

@@ -1,111 +1,112 @@
-import { turnBetween } from '../geometry/boxes';
-import type { Point } from '../geometry/points';
+import { lineThrough, pointOn, positionAlong, shifted, signedDistance, type Line } from '../geometry/lines';
+import type { Point, Size } from '../geometry/points';
 import { clamp, indexOfLargest } from '../statistics';
 import type { Gradients } from './gradients';
 
 const ANGLE_STEP = Math.PI / 180;
-/** Perspective turns a card's sides up to this many steps from where the text says they run. */
-const ANGLE_REACH = 42;
+const DIRECTIONS = 90;
 const VOTE_REACH = 4;
 const OFFSET_STEP = 2;
 const FAINTEST_EDGE = 8;
 /** The gradient strength that counts as half of a certain edge. */
-const HALF_CERTAIN = 16;
-const FEWEST_VOTES = 12;
-const MOST_EDGES = 14;
+const HALF_CERTAIN = 13;
+const FEWEST_VOTES = 5;
+const MOST_EDGES = 15;
 const ALIGNED = 0.93;
 
-/** The points where x · normalX + y · normalY = offset. */
-export interface Line {
-  normalX: number;
-  normalY: number;
-  offset: number;
-}
-
 interface EdgePoint extends Point {
-  /** The gradient's direction, in steps from the expected one. */
-  turn: number;
+  /** The gradient's direction, from 0 to `DIRECTIONS`. */
+  direction: number;
   weight: number;
 }
 
-export function lineThrough({ x, y }: Point, normal: number): Line {
-  const [normalX, normalY] = [Math.cos(normal), Math.sin(normal)];
-  return { normalX, normalY, offset: x * normalX + y * normalY };
-}
+/** A Hough transform: each edge point votes for the lines through it at about its own direction. */
+class LineVotes {
+  private readonly directions: Line[];
+  private readonly offsets: number;
+  private readonly votes: Float32Array;
 
-export function signedDistance(line: Line, { x, y }: Point): number {
-  return x * line.normalX + y * line.normalY - line.offset;
-}
+  constructor({ width, height }: Size, normal: number) {
+    const reach = Math.hypot(width, height) / 2;
+    this.offsets = Math.ceil((2 * reach) / OFFSET_STEP);
+    this.directions = Array.from({ length: DIRECTIONS }, (_, index) => {
+      const line = lineThrough(
+        { x: width / 2, y: height / 2 },
+        normal + (index - DIRECTIONS / 2) * ANGLE_STEP,
+      );
+      return shifted(line, -reach);
+    });
+    this.votes = new Float32Array(DIRECTIONS * this.offsets);
+  }
 
-export function positionAlong(line: Line, { x, y }: Point): number {
-  return y * line.normalX - x * line.normalY;
-}
-
-export function crossing(a: Line, b: Line): Point {
-  const determinant = a.normalX * b.normalY - a.normalY * b.normalX;
-  return {
-    x: (a.offset * b.normalY - b.offset * a.normalY) / determinant,
-    y: (b.offset * a.normalX - a.offset * b.normalX) / determinant,
-  };
-}
-
-/** The longest straight edges that face roughly this way, by a Hough transform. */
-export function findStraightEdges(gradients: Gradients, normal: number): Line[] {
-  const reach = Math.ceil(Math.hypot(gradients.width, gradients.height) / OFFSET_STEP) + 1;
-  const directions = Array.from({ length: 2 * ANGLE_REACH + 1 }, (_, index) =>
-    lineThrough({ x: 0, y: 0 }, normal + (index - ANGLE_REACH) * ANGLE_STEP),
-  );
-  const votes = new Float32Array(directions.length * 2 * reach);
-  const vote = (point: EdgePoint, weight: number): void => {
-    const last = Math.min(2 * ANGLE_REACH, point.turn + ANGLE_REACH + VOTE_REACH);
-    for (let index = Math.max(0, point.turn + ANGLE_REACH - VOTE_REACH); index <= last; index++) {
-      votes[(2 * index + 1) * reach + Math.round(signedDistance(directions[index]!, point) / OFFSET_STEP)]! +=
-        weight;
+  add(point: EdgePoint, weight: number): void {
+    const last = Math.min(DIRECTIONS - 1, point.direction + VOTE_REACH);
+    for (let index = Math.max(0, point.direction - VOTE_REACH); index <= last; index++) {
+      const offset = (signedDistance(this.directions[index]!, point) / OFFSET_STEP) | 0;
+      this.votes[index * this.offsets + offset]! += weight;
     }
-  };
-  const points = edgePoints(gradients, normal);
-  for (const point of points) vote(point, point.weight);
+  }
+
+  winner(): { line: Line; direction: number; votes: number } {
+    const peak = indexOfLargest(this.votes);
+    const direction = Math.floor(peak / this.offsets);
+    const line = shifted(this.directions[direction]!, ((peak % this.offsets) + 0.5) * OFFSET_STEP);
+    return { line, direction, votes: this.votes[peak]! };
+  }
+}
+
+/** The longest straight edges whose normal lies within an eighth of a turn of this one. */
+export function findStraightEdges(
+  gradients: Gradients,
+  normal: number,
+  isWanted: (line: Line) => boolean,
+): Line[] {
+  const ballot = new LineVotes(gradients, normal);
+  const byDirection = Array.from({ length: DIRECTIONS + 1 }, (): EdgePoint[] => []);
+  for (const point of edgePoints(gradients, normal)) {
+    ballot.add(point, point.weight);
+    byDirection[point.direction]!.push(point);
+  }
 
   const lines: Line[] = [];
-  while (lines.length < MOST_EDGES) {
-    const peak = indexOfLargest(votes);
-    if (votes[peak]! < FEWEST_VOTES) break;
-    const index = Math.floor(peak / (2 * reach));
-    const rough = { ...directions[index]!, offset: ((peak % (2 * reach)) - reach) * OFFSET_STEP };
-    const near = points.filter(
-      (point) =>
-        Math.abs(signedDistance(rough, point)) < 5 &&
-        point.weight > 0 &&
-        Math.abs(point.turn + ANGLE_REACH - index) < 3 * VOTE_REACH,
-    );
-    const within = (line: Line, limit: number): EdgePoint[] =>
-      near.filter((point) => Math.abs(signedDistance(line, point)) <= limit);
-    const closer = fitLine(rough, within(rough, 1.5));
-    const line = fitLine(closer, within(closer, 1));
-    for (const point of new Set([...within(rough, OFFSET_STEP / 2), ...within(line, 1.5)])) {
-      vote(point, -point.weight);
+  for (let tries = 0; tries < 2 * MOST_EDGES && lines.length < MOST_EDGES; tries++) {
+    const { line: rough, direction, votes } = ballot.winner();
+    if (votes < FEWEST_VOTES) break;
+    const near = byDirection
+      .slice(Math.max(0, direction - 2 * VOTE_REACH), direction + 2 * VOTE_REACH + 1)
+      .flatMap((points) => unclaimedNear(rough, points, 4));
+    const closer = fitLine(rough, unclaimedNear(rough, near, 1.5));
+    const line = fitLine(closer, unclaimedNear(closer, near, 1));
+    for (const point of [...unclaimedNear(rough, near, OFFSET_STEP / 2), ...unclaimedNear(line, near, 1.5)]) {
+      ballot.add(point, -point.weight);
       point.weight = 0;
     }
-    lines.push(line);
+    if (isWanted(line)) lines.push(line);
   }
   return lines;
 }
 
-/** The pixels where the gradient peaks across the expected direction. */
+function unclaimedNear(line: Line, points: EdgePoint[], reach: number): EdgePoint[] {
+  return points.filter((point) => Math.abs(signedDistance(line, point)) <= reach && point.weight > 0);
+}
+
+/** Every other pixel along the ridges of the gradient. */
 function edgePoints({ dx, dy, strength, width }: Gradients, normal: number): EdgePoint[] {
   const [cos, sin] = [Math.cos(normal), Math.sin(normal)];
   const points: EdgePoint[] = [];
   for (let pixel = width; pixel < strength.length - width; pixel++) {
     const here = strength[pixel]!;
-    if (here < FAINTEST_EDGE || Math.abs(dx[pixel]! * cos + dy[pixel]! * sin) < 0.7 * here) continue;
+    if (here < FAINTEST_EDGE) continue;
+    const across = dx[pixel]! * cos + dy[pixel]! * sin;
+    const along = dy[pixel]! * cos - dx[pixel]! * sin;
+    if (Math.abs(along) > Math.abs(across)) continue;
     const step = Math.abs(dx[pixel]!) > Math.abs(dy[pixel]!) ? 1 : width;
     if (here < strength[pixel - step]! || here <= strength[pixel + step]!) continue;
-    points.push({
-      x: (pixel % width) + 0.5,
-      y: Math.floor(pixel / width) + 0.5,
-      turn: Math.round(turnBetween(normal, Math.atan2(dy[pixel]!, dx[pixel]!)) / ANGLE_STEP) | 0,
-      weight: here / (here + 2 * HALF_CERTAIN),
-    });
+    const y = (pixel / width) | 0;
+    const x = pixel - y * width;
+    if ((step === 1 ? y : x) & 1) continue;
+    const direction = (Math.atan(along / across) / ANGLE_STEP + DIRECTIONS / 2 + 0.5) | 0;
+    points.push({ x: x + 0.5, y: y + 0.5, direction, weight: here / (here + 2 * HALF_CERTAIN) });
   }
   return points;
 }
@@ -125,12 +126,8 @@ function fitLine(rough: Line, points: EdgePoint[]): Line {
   const spread = alongSquared - (along * along) / total;
   if (!(spread > 1)) return rough;
   const slope = (product - (along * off) / total) / spread;
-  const centre = pointOn({ ...rough, offset: rough.offset + off / total }, along / total);
+  const centre = pointOn(shifted(rough, off / total), along / total);
   return lineThrough(centre, Math.atan2(rough.normalY, rough.normalX) - Math.atan(slope));
-}
-
-function pointOn({ normalX, normalY, offset }: Line, position: number): Point {
-  return { x: offset * normalX - position * normalY, y: offset * normalY + position * normalX };
 }
 
 /** Gives how clearly an edge shows between any two positions along the line, from 0 to 1. */
@@ -146,7 +143,7 @@ export function visibilityAlong(line: Line, gradients: Gradients): (from: number
       const centre = Math.floor(y) * width + Math.floor(x);
       for (let pixel = centre - step; pixel <= centre + step; pixel += step) {
         const across = Math.abs(dx[pixel]! * line.normalX + dy[pixel]! * line.normalY);
-        if (across >= ALIGNED * strength[pixel]!) best = Math.max(best, across - FAINTEST_EDGE / 2);
+        if (across >= ALIGNED * strength[pixel]!) best = Math.max(best, strength[pixel]! - FAINTEST_EDGE / 2);
       }
     }
     totals[index + 1] = totals[index]! + best / (best + HALF_CERTAIN);

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import { LIMITS } from '@inyeon/contract';
 import sharp, { type Sharp } from 'sharp';
 import { RecognitionError } from '../errors';
@@ -49,17 +51,26 @@ export async function decodePhoto(bytes: Buffer): Promise<Photo> {
 async function inspect(bytes: Buffer): Promise<Source> {
   if (bytes.length > LIMITS.photoBytes) throw new RecognitionError('image_too_large');
   // Some phones write JPEGs that libjpeg warns about and yet decodes whole.
-  const open = (): Sharp => sharp(bytes, { autoOrient: true, failOn: 'truncated', limitInputPixels: false });
+  // Applying a phone's colour profile would double the decoding time for a barely visible change.
+  const open = (): Sharp =>
+    sharp(bytes, { autoOrient: true, ignoreIcc: true, failOn: 'truncated', limitInputPixels: false });
   const { format, compression, autoOrient: size } = await open().metadata();
   if (!PHOTO_FORMATS.includes(format)) throw new RecognitionError('not_an_image');
   if (size.width * size.height > LIMITS.photoPixels) throw new RecognitionError('image_too_large');
   return compression === 'hevc' ? decodeHeic(bytes) : { ...size, open };
 }
 
-/** Prebuilt sharp reads a HEIC file's header but not its pixels. */
-async function decodeHeic(buffer: Buffer): Promise<Source> {
-  const { default: decode } = await import('heic-decode');
-  const { data, width, height } = await decode({ buffer });
+/**
+ * Prebuilt sharp reads a HEIC file's header but not its pixels. libheif gets a thread that ends with the
+ * job, because it prints to standard output and never gives its memory back.
+ */
+async function decodeHeic(bytes: Buffer): Promise<Source> {
+  const worker = new Worker(new URL('heicThread.mjs', import.meta.url), {
+    workerData: bytes,
+    execArgv: [],
+    stdout: true,
+  });
+  const [{ data, width, height }] = (await once(worker, 'message')) as [Size & { data: Uint8ClampedArray }];
   return { width, height, open: () => sharp(data, { raw: { width, height, channels: 4 } }) };
 }
 

@@ -1,22 +1,22 @@
 import { BLANK, KINDS, SPACE, SYLLABLE } from '../networks/alphabet';
 import type { Frame } from '../networks/reader';
-import { sumOf } from '../statistics';
 import { readSymbols } from './consensus';
 import { greedyRuns, type Run } from './ctc';
-import { isHangul, type Glyph } from './glyph';
+import type { Glyph } from './glyph';
 import { spellSyllables } from './syllables';
 
 const MOST_SYLLABLE_FRAMES = 3;
+const LONG_RUN = 2;
+const WIDE = /[A-Zmw@]/;
 const NEIGHBOUR_FRAMES = 7;
 
 /** Turns a line's frames into characters: Hangul from our head, and the rest from both outputs. */
 export function decodeFrames(frames: Frame[]): Glyph[] {
   const syllables = withoutMisreadLatin(readSyllables(frames), frames);
-  const glyphs = [...syllables, undefined].flatMap((next, index) => {
+  return [...syllables, undefined].flatMap((next, index) => {
     const symbols = symbolsBetween(frames, syllables[index - 1], next);
     return next ? [...symbols, next] : symbols;
   });
-  return withSpaces(glyphs, frames);
 }
 
 function readSyllables(frames: Frame[]): Glyph[] {
@@ -60,33 +60,18 @@ function symbolsBetween(frames: Frame[], previous: Glyph | undefined, next: Glyp
   const start = previous ? previous.last + 1 : 0;
   const between = frames.slice(start, next?.first).map((frame, index, { length }) => {
     // Paddle knows no Hangul, and takes parts of a syllable for Latin.
-    const isBesideSyllable = (previous && index < 2) || (next && index >= length - 2);
-    return isBesideSyllable ? { ...frame, paddle: frame.head } : frame;
+    const clearance = Math.min(previous ? index : Infinity, next ? length - 1 - index : Infinity);
+    const isTrusted =
+      clearance > 1 ||
+      (clearance === 1 && frame.paddle.some((odds, kind) => odds > 0.9 && /\w/.test(KINDS[kind]!)));
+    return isTrusted ? frame : { ...frame, paddle: frame.head };
   });
   if (between.every(({ head, paddle }) => head[BLANK]! > 0.5 && paddle[BLANK]! > 0.5)) return [];
   return readSymbols(between).map(({ kind, peak, first, last }) => ({
     character: KINDS[kind]!,
-    confidence: peak,
+    // A run this long may be a doubled character.
+    confidence: last - first >= LONG_RUN && !WIDE.test(KINDS[kind]!) ? 0.9 * peak : peak,
     first: start + first,
     last: start + last,
   }));
-}
-
-function withSpaces(glyphs: Glyph[], frames: Frame[]): Glyph[] {
-  return glyphs.flatMap((glyph, index) => {
-    const next = glyphs[index + 1];
-    if (!next) return [glyph];
-    const between = frames.slice(glyph.last, next.first + 1);
-    const byHead = sumOf(between, (frame) => frame.head[SPACE]!);
-    const byPaddle =
-      isHangul(glyph) || isHangul(next) ? byHead / 4 : sumOf(between, (frame) => frame.paddle[SPACE]!);
-    const evidence = byHead + 2 * byPaddle;
-    const space = {
-      character: ' ',
-      confidence: Math.min(1, evidence / 1.5),
-      first: glyph.last,
-      last: next.first,
-    };
-    return evidence > 0.75 ? [glyph, space] : [glyph];
-  });
 }

@@ -1,0 +1,20 @@
+/** In many typefaces these pairs have one shape, so only the word around them tells which is printed. */
+const BY_CONTEXT: [RegExp, string][] = [
+  [/(?<=[a-z])0(?!\d)/g, 'o'],
+  [/(?<=[A-Z]{2}|\bC)0(?!\d)|(?<=[A-Z])0(?=[A-Z]{2})|^0(?=[A-Za-z]{3})/g, 'O'],
+  [/(?<=[A-Za-z])I(?=[a-mo-z])/g, 'l'],
+  [/(?<=[A-Z]{2})l(?![a-z])|(?<![a-z])l(?=[A-Z])/g, 'I'],
+  [/(?<=[Ss]tra)B(?=e)/g, 'ß'],
+];
+/** An internet address may mix letters and digits in any way. */
+const ADDRESS = /www|:\/\/|\w\.(com|net|org|kr|io)\b/i;
+
+/** Swaps characters one for one, so the text keeps its length. */
+export function settleLookalikes(text: string): string {
+  if (text.includes('@')) return text;
+  return text.replace(/\S+/g, (word) =>
+    ADDRESS.test(word)
+      ? word
+      : BY_CONTEXT.reduce((settled, [pattern, character]) => settled.replace(pattern, character), word),
+  );
+}
