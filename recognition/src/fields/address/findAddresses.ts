@@ -88,7 +88,9 @@ function linesFrom(first: Piece, others: Piece[]): Piece[] {
 function isAddress(lines: Piece[]): boolean {
   const text = textOf(lines);
   const parts = addressParts(text);
-  const isStreetAndTown = parts.includes('street') && /^\d+ [^,]+, ?\p{Lu}|^\S+[로길] ?[\d-]+$/u.test(text);
+  const isStreetAndTown =
+    parts.includes('street') &&
+    /^\d+ [^,]+, ?\p{Lu}|^\S+[로길] ?[\d-]+$|[가-힣]\d?[동가리] ?\d+-\d/u.test(text);
   return isStreetAndTown || (/\d/.test(text) && parts.length + Number(LABEL.test(text)) >= 2);
 }
 

@@ -37,7 +37,7 @@ const SHAPED_LIKE_A_NUMBER =
   /^(?:\(?0\d{1,3}[). -]{1,3}\d{2,5}[. -]{1,3}\d{3,5}|1[568]\d\d[.-]\d{4}|\+[\d ().-]{8,18}\d)(?![\d-])/;
 const ANY_DIGITS = /^\(?\d(?:[ ().-]{0,3}\d){6,13}/;
 const TAIL =
-  /^(?: ?[~,/-] ?\d{1,4}(?![\d.)-]| \d{3}| ?[층호F])| ?\(\d{1,4}\)(?![ -]?\d)|[ ,]*\(?(?:내선|교환?|구내|ext|x)(?:번호)?[ .:]*\d{1,5}번?\)?| ?\(?[代대]\)| ?번(?![가-힣]))+/i;
+  /^(?: ?[~,/-] ?\d{1,4}(?![\d.)-]| \d{3}| ?[층호]|F\b)| ?\(\d{1,4}\)(?![ -]?\d)|[ ,]*\(?(?:내선|교환?|구내|ext|x)(?:번호)?[ .:]*\d{1,5}번?\)?| ?\(?[代대]\)| ?번(?![가-힣]))+/i;
 
 /** The number with which the text begins. `added` characters at its start are not on the card. */
 function readValid(text: string, country: CountryCode, added = 0): Reading | undefined {
@@ -74,6 +74,12 @@ function read(
   return withoutIcon ?? readAsPrinted(text, isLabelled);
 }
 
+function labelsOf(before: NumberLabel[], after: NumberLabel[], textBefore: string): NumberLabel[] {
+  const labels = before.includes('fax') ? before : [...before, ...after];
+  // Any other word, such as 긴급출동, names some further line, which is no fax.
+  return labels.length === 0 && /[가-힣]{3}[ :.]*$/.test(textBefore) ? ['switchboard'] : labels;
+}
+
 function firstNumber(piece: Piece, dialling: Dialling): Match<PrintedNumber> | undefined {
   const text = repairDigits(piece.text);
   for (const { index } of text.matchAll(NUMBER_START)) {
@@ -92,7 +98,7 @@ function firstNumber(piece: Piece, dialling: Dialling): Match<PrintedNumber> | u
       ...number,
       pieces: [slice(piece, index, numberEnd)],
       corrected: !piece.text.startsWith(text.slice(index, numberEnd), index),
-      labels: before.labels.includes('fax') ? before.labels : [...before.labels, ...after.labels],
+      labels: labelsOf(before.labels, after.labels, text.slice(0, index)),
       whole: slice(piece, start, end),
       hasTail: /\d/.test(tail),
     };

@@ -33,6 +33,10 @@ describe('labels', () => {
     expect(numbersOn('T. 1588-1234 D. 042-345-6789')).toEqual({ phone });
   });
 
+  it('that are unknown words make no fax', () => {
+    expect(numbersOn('T. 042-345-6789 ¶ 긴급출동 042-345-6780')).toEqual({ phone });
+  });
+
   it('leave the fax a guess when they are icons', () => {
     expect(assigned('042-345-6789 ¶ 습042-345-6780')).toMatchObject({
       phone: { value: phone, unsure: false },
@@ -44,6 +48,10 @@ describe('labels', () => {
 describe('numbers', () => {
   it.each(['O1O-2345-67B9', '이0-2345-6789', '6010-2345-6789'])('are put right in %s', (sketch) => {
     expect(numbersOn(sketch)).toEqual({ mobile });
+  });
+
+  it('keep note of a range, also before the next label', () => {
+    expect(assigned('042-345-6789~5 FAX 042-345-6780').phone.hasTail).toBe(true);
   });
 
   it('take a missing area code from another number or the address', () => {
