@@ -33,12 +33,12 @@ export const existsFor = (viewer: Viewer): SQL | undefined =>
 export function openTo(viewer: Viewer): CardSet[] {
   const inCompany = eq(cards.companyId, viewer.companyId);
   if ('readsAll' in viewer) return [{ where: inCompany }];
-  const ledTeams = sql`array(select ${teams.id} from ${teams} where ${eq(teams.leadUserId, viewer.id)})`;
+  const ledTeams = sql`select ${teams.id} from ${teams} where ${eq(teams.leadUserId, viewer.id)}`;
   return [
     { where: eq(cards.ownerId, viewer.id) },
     { where: and(eq(cards.shareScope, 'company'), inCompany) },
     { where: eq(cards.shareScope, 'team'), owners: membersOf(viewer.teamId) },
-    { where: inArray(cards.shareScope, ['lead', 'team']), owners: sql`${users.teamId} = any(${ledTeams})` },
+    { where: inArray(cards.shareScope, ['lead', 'team']), owners: sql`${users.teamId} in (${ledTeams})` },
     { where: listHolds(cards.sharedWith, viewer.id) },
   ];
 }

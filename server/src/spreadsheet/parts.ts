@@ -44,14 +44,15 @@ const escaped = (text: string): string =>
     (mark) => ENTITIES[mark] ?? `_x${mark.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
   );
 
+const textXml = (text: string): string =>
+  `<t${/\s/.test(text) ? ' xml:space="preserve"' : ''}>${escaped(text)}</t>`;
+
 const columnName = (at: number): string =>
   (at < 26 ? '' : columnName(Math.floor(at / 26) - 1)) + String.fromCharCode(65 + (at % 26));
 
 function rowXml(row: Row, number: number, style: number): string {
   const cells = row.map((text, at) =>
-    text
-      ? `<c r="${columnName(at)}${number}" s="${style}" t="inlineStr"><is><t xml:space="preserve">${escaped(text)}</t></is></c>`
-      : '',
+    text ? `<c r="${columnName(at)}${number}" s="${style}" t="inlineStr"><is>${textXml(text)}</is></c>` : '',
   );
   return `<row r="${number}">${cells.join('')}</row>`;
 }

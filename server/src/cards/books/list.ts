@@ -37,9 +37,11 @@ function idsOfPage(viewer: Viewer, query: BookQuery): SQL {
     : undefined;
   const { sets, where } = selectionFor(viewer, query);
   const firstFew = sql`order by place ${direction}, id ${direction} limit ${query.limit + 1}`;
+  // Name order jumps about the table, so a search with few matches is quicker by scanning. No index has this expression.
+  const sorted = query.q && query.order === 'name' ? sql`${place} || ''` : place;
 
   const pageFrom = (set: CardSet): SQL => {
-    const page = sql`(select ${cards.id}, ${place} as place from ${cards}
+    const page = sql`(select ${cards.id}, ${sorted} as place from ${cards}
       where ${and(set.where, set.owners && eq(cards.ownerId, users.id), where, afterLast)} ${firstFew})`;
     return set.owners
       ? sql`(select page.* from ${users}, lateral ${page} page where ${set.owners} ${firstFew})`

@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 import { MATCH_REASONS, duplicateKeys } from '@inyeon/contract';
 import type { Candidate, ContactFields, MatchReason } from '@inyeon/contract';
-import { sql } from 'drizzle-orm';
+import { and, isNull, or, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { Queries } from '../../db/database';
 import { idOf, present, selectViewed } from '../seenCards';
 import type { ViewedRow } from '../seenCards';
@@ -41,26 +42,39 @@ function toCandidate(viewer: Viewer, keys: MatchKeys, row: ViewedRow): Candidate
   };
 }
 
-/** The matches of each contact, in one round trip: the viewer's own first, then those that they can open. */
+/** Selects, for each key, the live cards that have it, as narrowed by `first`: an order and a limit. */
+function matchesOf(keys: string[], first: SQL): SQL {
+  const hasKey = or(...MATCH_REASONS.map((reason) => sql`${cards[`${reason}Key`]} = key`));
+  return sql`unnest(${sql.param(keys)}::uuid[]) as key,
+    lateral (select ${cards.id} from ${cards} where ${and(hasKey, isNull(cards.deletedAt))} ${first}) as match`;
+}
+
+/** Most checks find nothing, and this says so in a fraction of the time that building the full query takes. */
+async function keysInUse(db: Queries, wanted: MatchKeys[]): Promise<string[]> {
+  const keys = [...new Set(wanted.flatMap(listKeys))];
+  if (keys.length === 0) return [];
+  // Without an order, a planner that lacks statistics would scan the table in the hope of an early match.
+  const { rows } = await db.execute<{ key: string }>(
+    sql`select key from ${matchesOf(keys, sql`order by ${cards.source} limit 1`)}`,
+  );
+  return rows.map(({ key }) => key);
+}
+
+/** The matches of any number of contacts, in two queries: the viewer's own first, then those that they can open. */
 export async function findCandidates(
   db: Queries,
   viewer: Viewer,
   contacts: ContactFields[],
 ): Promise<Candidate[][]> {
   const wanted = contacts.map((contact) => matchKeys(viewer.companyId, contact));
-  if (wanted.every((keys) => listKeys(keys).length === 0)) return wanted.map(() => []);
+  const used = await keysInUse(db, wanted);
+  if (used.length === 0) return wanted.map(() => []);
 
-  const nearestFirst = sql`${cards.ownerId} = ${idOf(viewer)} desc, ${seenInFull(viewer)} desc`;
-  const matchingIds = MATCH_REASONS.map((reason) => {
-    const values = [...new Set(wanted.flatMap((keys) => keys[`${reason}Key`] ?? []))];
-    return sql`select match.id from unnest(${sql.param(values)}::uuid[]) as key, lateral (
-      select ${cards.id} from ${cards} where ${cards[`${reason}Key`]} = key and ${cards.deletedAt} is null
-      order by ${nearestFirst} limit ${MOST_PER_KEY}) as match`;
-  });
+  const nearest = sql`order by ${cards.ownerId} = ${idOf(viewer)} desc, ${seenInFull(viewer)} desc limit ${MOST_PER_KEY}`;
   const rows = await selectViewed(
     db,
     viewer,
-    sql`${cards.id} = any(array(${sql.join(matchingIds, sql` union all `)}))`,
+    sql`${cards.id} = any(array(select match.id from ${matchesOf(used, nearest)}))`,
   );
 
   const rowsByKey = new Map<string, ViewedRow[]>();
@@ -83,14 +97,18 @@ export async function sortOutMatches<Item>(
   items: Item[],
   contactOf: (item: Item) => ContactFields,
 ): Promise<{ unmatched: Item[]; matched: Item[] }> {
-  const candidates = await findCandidates(db, viewer, items.map(contactOf));
+  const keyed = items.map((item) => ({ item, keys: matchKeys(viewer.companyId, contactOf(item)) }));
+  const taken = new Set(
+    await keysInUse(
+      db,
+      keyed.map(({ keys }) => keys),
+    ),
+  );
   const sorted = { unmatched: [] as Item[], matched: [] as Item[] };
-  const taken = new Set<string>();
-  items.forEach((item, index) => {
-    const keys = listKeys(matchKeys(viewer.companyId, contactOf(item)));
-    const matched = Boolean(candidates[index]?.length) || keys.some((key) => taken.has(key));
+  for (const { item, keys } of keyed) {
+    const matched = listKeys(keys).some((key) => taken.has(key));
     sorted[matched ? 'matched' : 'unmatched'].push(item);
-    if (!matched) for (const key of keys) taken.add(key);
-  });
+    if (!matched) for (const key of listKeys(keys)) taken.add(key);
+  }
   return sorted;
 }
