@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
+import sharp from 'sharp';
 import { RecognitionError } from './errors';
 import { extractFields } from './fields';
 import { flattenCard } from './flatCard';
@@ -20,7 +21,7 @@ const CLEAR_LINE = 0.8;
 const FEWEST_CLEAR_LETTERS = 3;
 
 export interface RecogniserOptions {
-  /** How many cores the networks may use. Each costs about 100 MB. */
+  /** How many cores to use. Each holds its own copy of the networks. */
   threads?: number;
 }
 
@@ -41,6 +42,7 @@ export async function createRecogniser({
 }: RecogniserOptions = {}): Promise<Recogniser> {
   if (!Number.isInteger(threads) || threads < 1)
     throw new RangeError('threads must be a whole number from 1 up.');
+  sharp.concurrency(threads);
   const runtime = new Runtime(threads);
   const reader = await loadReader(runtime);
   const detector = await loadDetector(runtime);

@@ -14,7 +14,7 @@ const WIDENING = { least: 1.1, most: 2 };
 /** Leaves room for descenders and underscores. */
 const HEIGHTENING = 1.12;
 /** The most that one card reads again, in line heights. */
-const BUDGET = 40;
+const BUDGET = 28;
 
 /** Reads doubtful words again at another size. Agreement raises a character's confidence, and a dispute lowers it. */
 export async function takeSecondLook(read: LineReader, lines: LineReading[]): Promise<LineReading[]> {

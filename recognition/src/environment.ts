@@ -1,0 +1,5 @@
+/**
+ * Variables to start a recogniser's process with. glibc otherwise gives each thread a heap of its own
+ * that never shrinks, which costs about 130 MB. It reads the setting only as a process starts.
+ */
+export const RECOGNISER_ENVIRONMENT = { MALLOC_ARENA_MAX: '1' };
