@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 import { Touch } from '../../ui/Touch';
 import { ScopeTag } from '../sharing/ScopeTag';
 
-const ROW = 'flex-row items-center gap-3 py-3';
+const ROW = 'flex-row items-center gap-3 py-1.5';
 
 interface CandidateHeadProps {
   candidate: Candidate;

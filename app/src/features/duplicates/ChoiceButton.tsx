@@ -39,7 +39,7 @@ export function ChoiceButton({
       // Not dimmed when disabled, as the reason has to stay readable.
       style={disabled && { opacity: 1 }}
       className={clsx(
-        'min-h-[60px] flex-row items-center gap-3 rounded border px-3.5 py-2',
+        'min-h-14 shrink grow flex-row items-center gap-3 rounded border px-3.5 py-2',
         suggested ? 'border-transparent bg-solid' : 'border-rule',
         !suggested && (disabled ? 'border-dashed' : 'bg-raised'),
       )}

@@ -1,42 +1,33 @@
-import type { Candidate } from '@inyeon/contract';
+import clsx from 'clsx';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useMe } from '../../services/session/useMe';
 import { useSheet } from '../../ui/useSheet';
 import { ShareSheet } from '../sharing/ShareSheet';
 import { ChoiceButton } from './ChoiceButton';
-import type { Difference } from './differences';
+import type { Comparison } from './useComparison';
 import { useSettling } from './useSettling';
 import type { SettlingOptions } from './useSettling';
 
 interface DuplicateChoicesProps extends SettlingOptions {
-  candidate: Candidate;
-  differences: Difference[];
-  ticked: Difference[];
+  comparison: Comparison;
+  className?: string;
   isSaving?: boolean;
   onSaveAnyway: (dupOfId: string) => void;
 }
 
-function standingOf(candidate: Candidate, userId: string): 'mine' | 'visible' | 'locked' | 'requested' {
-  if (candidate.locked) return candidate.requested ? 'requested' : 'locked';
-  return candidate.ownerId === userId ? 'mine' : 'visible';
-}
-
 /** Edit existing, Save as shared and Save anyway, each saying what it does to a card of this owner. */
 export function DuplicateChoices({
-  candidate,
-  differences,
-  ticked,
+  comparison: { chosen: candidate, standing, differences, ticked },
+  className,
   isSaving,
   onSaveAnyway,
   ...options
 }: DuplicateChoicesProps): ReactNode {
   const { t } = useTranslation();
-  const standing = standingOf(candidate, useMe().user.id);
   const isMine = standing === 'mine';
   const [shareSheet, showShareSheet] = useSheet();
   const { settle, busyWith } = useSettling(candidate, options);
@@ -54,7 +45,7 @@ export function DuplicateChoices({
 
   return (
     <View
-      className="mt-auto gap-2 wide:mt-0"
+      className={clsx('gap-2', className)}
       style={{ pointerEvents: busyWith || isSaving ? 'none' : 'auto' }}
     >
       <ChoiceButton

@@ -6,7 +6,9 @@ import { newId } from '../../services/newId';
 import { Sheet } from '../../ui/Sheet';
 import type { SheetProps } from '../../ui/Sheet';
 import { useSubmitCard } from '../cardForm/useSubmitCard';
+import { DuplicateChoices } from './DuplicateChoices';
 import { DuplicatePanel } from './DuplicatePanel';
+import { useComparison } from './useComparison';
 
 interface DuplicateSheetProps extends Pick<SheetProps, 'open' | 'onClose'> {
   /** What Save anyway would save. */
@@ -29,6 +31,7 @@ function Settlement({ card, candidates, onSettled, onClose }: Omit<DuplicateShee
   // Settling an earlier duplicate may have changed the stored card.
   const current = useQuery(useApi().cards.findDuplicates.queryOptions({ input: card, gcTime: 0 })).data
     ?.candidates;
+  const comparison = useComparison(card, current?.length ? current : candidates);
 
   function finish(): void {
     onClose();
@@ -39,13 +42,7 @@ function Settlement({ card, candidates, onSettled, onClose }: Omit<DuplicateShee
     mutationFn: (dupOfId: string) => submit({ kind: 'save', input: { id: newId(), ...card, dupOfId } }),
     onSuccess: ({ kept }) => kept && finish(),
   });
-  return (
-    <DuplicatePanel
-      content={card}
-      candidates={current?.length ? current : candidates}
-      isSaving={saving.isPending || saving.data?.kept}
-      onSaveAnyway={saving.mutate}
-      onSettled={finish}
-    />
+  if (!comparison) return null;
+  return (<><DuplicatePanel comparison={comparison} /><DuplicateChoices comparison={comparison} isSaving={saving.isPending || saving.data?.kept} onSaveAnyway={saving.mutate} onSettled={finish} /></>
   );
 }

@@ -11,7 +11,9 @@ import { CardFields } from '../cardForm/CardFields';
 import { CardFormLayout } from '../cardForm/CardFormLayout';
 import type { CardForm } from '../cardForm/useCardForm';
 import { ContactsPrompt } from '../contacts/ContactsPrompt';
+import { DuplicateChoices } from '../duplicates/DuplicateChoices';
 import { DuplicatePanel } from '../duplicates/DuplicatePanel';
+import { useComparison } from '../duplicates/useComparison';
 import { SaveBar } from './SaveBar';
 import { useSaveFlow } from './useSaveFlow';
 import type { UnsavedCard } from './useSaveFlow';
@@ -45,20 +47,16 @@ export function NewCardForm({
   const { t } = useTranslation();
   const flow = useSaveFlow(form, card, onDone);
   const [focused, setFocused] = useState<ContactField | null>(null);
-  const { isComparing, candidates } = flow;
-  const region = focused && !isComparing ? reading?.regions[focused] : undefined;
+  const { candidates } = flow;
+  const changes = form.changes();
+  const unsure = reading?.unsure.filter((field) => !(field in changes));
+  const comparison = useComparison(form.content(), flow.isComparing ? candidates : [], unsure);
+  const region = focused && !comparison ? reading?.regions[focused] : undefined;
 
-  const panel = (): ReactNode => (
-    <DuplicatePanel
-      content={form.content()}
-      candidates={candidates}
-      unsure={reading?.unsure.filter((field) => !(field in form.changes()))}
-      captureId={card.captureId}
-      replaces={card.replaces}
-      isSaving={flow.isSaving}
-      onSaveAnyway={flow.saveAnyway}
-      onSettled={flow.settled}
-    />
+  const footer = (): ReactNode => comparison ? (
+    <DuplicateChoices comparison={comparison} captureId={card.captureId} replaces={card.replaces} isSaving={flow.isSaving} onSaveAnyway={flow.saveAnyway} onSettled={flow.settled} className="wide:flex-row" />
+  ) : (
+    <SaveBar flow={flow} label={saveLabel ?? t('common.save')} />
   );
 
   const fields = (): ReactNode => (
@@ -86,13 +84,13 @@ export function NewCardForm({
     <CardFormLayout
       header={header}
       photo={photo === undefined ? undefined : { source: photo, region }}
-      page={isComparing ? 'duplicates' : 'fields'}
-      footer={!isComparing && <SaveBar flow={flow} label={saveLabel ?? t('common.save')} />}
+      page={comparison ? 'duplicates' : 'fields'}
+      footer={footer()}
     >
       {children}
-      {isComparing ? panel() : fields()}
+      {comparison ? <DuplicatePanel comparison={comparison} captured={!!card.captureId} /> : fields()}
       <View className="-my-2 flex-row flex-wrap justify-center gap-x-6">
-        {isComparing && (
+        {comparison && (
           <TextLink tone="fg-soft" label={t('duplicates.editFirst')} onPress={flow.showFields} />
         )}
         {onDiscard && <TextLink tone="bad" label={t('review.discard.action')} onPress={onDiscard} />}

@@ -2,7 +2,7 @@ import type { Messages } from '../ko';
 
 export const duplicates: Messages['duplicates'] = {
   title: 'This card is already saved',
-  several: '{{total}} cards look like this person. Choose the one to compare.',
+  several: '{{total}} saved cards match this one',
   reasons: { mobile: 'mobile number', email: 'e-mail address', nameAndCompany: 'name and company' },
   why: 'Same {{reasons}}.',
   whyLocked: 'A colleague has a card that looks like this person.',

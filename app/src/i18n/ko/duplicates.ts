@@ -1,6 +1,6 @@
 export const duplicates = {
   title: '이미 저장된 명함이 있어요',
-  several: '같은 사람으로 보이는 명함이 {{total}}장 있어요. 비교할 명함을 골라 주세요.',
+  several: '이미 저장된 명함이 {{total}}장 있어요',
   reasons: { mobile: '휴대폰 번호', email: '이메일 주소', nameAndCompany: '이름과 회사' },
   why: '{{reasons}}가 같아요.',
   whyLocked: '동료가 같은 사람으로 보이는 명함을 갖고 있어요.',
