@@ -28,9 +28,16 @@ const PEOPLE: Omit<PhoneContact, 'id'>[] = [
   { mobile: '010-2000-0106' },
 ];
 
-/** A phone's contacts, for the phone app in a browser. They last until the page is reloaded. */
+/** A phone's contacts, for the phone app in a browser. They last until a reload; `?contacts=N` adds N. */
 export function createAddressBook(): PhoneContacts {
-  const contacts = new Map(PEOPLE.map((person, index) => [String(index), person]));
+  const length = Number(new URLSearchParams(location.search).get('contacts'));
+  const crowd = Array.from({ length }, (_, serial) => ({
+    ...PEOPLE[serial % PEOPLE.length],
+    name: `고객${serial}`,
+    mobile: `010-${30_000_000 + serial}`,
+    email: null,
+  }));
+  const contacts = new Map([...PEOPLE, ...crowd].map((person, index) => [String(index), person]));
   let access: ContactsAccess = 'unasked';
   return {
     access: async () => access,

@@ -1,5 +1,5 @@
 import type { Region } from '@inyeon/contract';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import { useRef } from 'react';
 import type { ReactNode } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';

@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { isAllowed } from '../../services/contacts/phoneContacts';
 import type { ContactsAccess } from '../../services/contacts/phoneContacts';
 import { useServices } from '../../services/services';
@@ -41,7 +41,7 @@ export function useContactsAccess(): AccessControl {
     ask,
     remedy:
       access === 'blocked'
-        ? { label: t('common.openSettings'), onPress: () => void openSettings() }
+        ? { label: t('common.openSettings'), onPress: () => void Linking.openSettings() }
         : { label: t('contacts.allow'), onPress: () => void ask() },
   };
 }

@@ -1,5 +1,5 @@
 import type { Card, ContactField } from '@inyeon/contract';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';

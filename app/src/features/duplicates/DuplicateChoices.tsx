@@ -1,4 +1,4 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import UsersRound from 'lucide-react-native/icons/users-round';

@@ -9,12 +9,21 @@ import { DifferenceTable, SameFields } from './DifferenceTable';
 import type { Comparison } from './useComparison';
 
 /** Why new details match stored cards, and how they differ. `DuplicateChoices` goes beneath it. */
-export function DuplicatePanel({ comparison, captured }: { comparison: Comparison; captured?: boolean }): ReactNode {
+export function DuplicatePanel({
+  comparison,
+  captured,
+}: {
+  comparison: Comparison;
+  captured?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const { candidates, chosen, standing, differences, same, choose } = comparison;
   const isOneOfSeveral = candidates.length > 1;
   const reasons = chosen.reasons.map((reason) => t(`duplicates.reasons.${reason}`)).join(', ');
-  const changes = differences.length > 0 ? t('duplicates.differing', { count: differences.length }) : t('duplicates.identical');
+  const changes =
+    differences.length > 0
+      ? t('duplicates.differing', { count: differences.length })
+      : t('duplicates.identical');
 
   return (
     <View className="gap-3 pt-1">
@@ -32,14 +41,28 @@ export function DuplicatePanel({ comparison, captured }: { comparison: Compariso
       <View className="rounded border border-rule bg-raised px-3">
         <View className="py-1.5">
           {candidates.map((candidate) => (
-            <CandidateHead key={candidate.id} candidate={candidate} choice={isOneOfSeveral ? { chosen: candidate === chosen, choose: () => choose(candidate.id) } : undefined} />
+            <CandidateHead
+              key={candidate.id}
+              candidate={candidate}
+              choice={
+                isOneOfSeveral
+                  ? { chosen: candidate === chosen, choose: () => choose(candidate.id) }
+                  : undefined
+              }
+            />
           ))}
         </View>
         {chosen.locked ? (
-          <Text variant="meta" tone="fg-soft" className="border-t border-well py-3">{t('duplicates.locked')}</Text>
+          <Text variant="meta" tone="fg-soft" className="border-t border-well py-3">
+            {t('duplicates.locked')}
+          </Text>
         ) : (
           <>
-            <DifferenceTable differences={differences} incomingLabel={t(captured ? 'duplicates.captured' : 'duplicates.incoming')} ticks={standing === 'mine' ? comparison : undefined} />
+            <DifferenceTable
+              differences={differences}
+              incomingLabel={t(captured ? 'duplicates.captured' : 'duplicates.incoming')}
+              ticks={standing === 'mine' ? comparison : undefined}
+            />
             <SameFields card={chosen} fields={same} />
           </>
         )}

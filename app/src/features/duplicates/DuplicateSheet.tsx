@@ -43,6 +43,15 @@ function Settlement({ card, candidates, onSettled, onClose }: Omit<DuplicateShee
     onSuccess: ({ kept }) => kept && finish(),
   });
   if (!comparison) return null;
-  return (<><DuplicatePanel comparison={comparison} /><DuplicateChoices comparison={comparison} isSaving={saving.isPending || saving.data?.kept} onSaveAnyway={saving.mutate} onSettled={finish} /></>
+  return (
+    <>
+      <DuplicatePanel comparison={comparison} />
+      <DuplicateChoices
+        comparison={comparison}
+        isSaving={saving.isPending || saving.data?.kept}
+        onSaveAnyway={saving.mutate}
+        onSettled={finish}
+      />
+    </>
   );
 }

@@ -29,7 +29,10 @@ function additions(card: Card, content: CardContent): Difference[] {
 }
 
 /** What new details would change on a stored card. A field that they lack is no reason to erase it. */
-export function compare(card: Card, content: CardContent): { differences: Difference[]; same: ContactField[] } {
+export function compare(
+  card: Card,
+  content: CardContent,
+): { differences: Difference[]; same: ContactField[] } {
   const differences: Difference[] = [];
   const same: ContactField[] = [];
   for (const field of CONTACT_FIELDS) {

@@ -23,7 +23,11 @@ function standingOf(candidate: Candidate, userId: string): Comparison['standing'
 }
 
 /** Null without a candidate. `unsure` fields start unticked, so that a doubtful reading replaces nothing unasked. */
-export function useComparison(content: CardContent, candidates: Candidate[], unsure: string[] = []): Comparison | null {
+export function useComparison(
+  content: CardContent,
+  candidates: Candidate[],
+  unsure: string[] = [],
+): Comparison | null {
   const { user } = useMe();
   const [chosenId, choose] = useState<string>();
   const [flipped, setFlipped] = useState<ReadonlySet<string>>(new Set());

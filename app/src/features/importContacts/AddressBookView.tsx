@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { openSettings } from 'expo-linking';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { isAllowed } from '../../services/contacts/phoneContacts';
 import type { AddressBook, PhoneContact } from '../../services/contacts/phoneContacts';
 import { BlankSlate } from '../../ui/BlankSlate';
@@ -22,7 +22,7 @@ export function AddressBookView({ addressBook, listing, children }: AddressBookV
   const { t } = useTranslation();
   const { access, remedy } = useContactsAccess();
   const readAgain = (): void => void listing.refetch();
-  const allowMore = (): void => void addressBook.allowMore().then(readAgain, openSettings);
+  const allowMore = (): void => void addressBook.allowMore().then(readAgain, () => Linking.openSettings());
 
   if (access && !isAllowed(access)) {
     return (

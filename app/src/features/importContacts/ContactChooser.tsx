@@ -19,24 +19,23 @@ interface ContactChooserProps {
   onChange: (chosen: ReadonlySet<string>) => void;
 }
 
-function useMatches(contacts: PhoneContact[], query: string): PhoneContact[] {
-  const isSearching = query !== '';
-  // Made at the first search, so that a large address book opens at once.
-  const texts = useMemo(
-    () => (isSearching ? contacts.map((contact) => searchTextOf(contact).full) : []),
-    [contacts, isSearching],
-  );
-  return useMemo(() => {
+/** Each contact's text is made at the first search, so that a large address book opens at once. */
+function searchIn(contacts: PhoneContact[]): (query: string) => PhoneContact[] {
+  const texts: string[] = [];
+  return (query) => {
     const terms = searchTerms(query);
-    return contacts.filter((_, place) => terms.every((term) => texts[place]?.includes(term)));
-  }, [contacts, texts, query]);
+    return contacts.filter((contact, place) =>
+      terms.every((term) => (texts[place] ??= searchTextOf(contact).full).includes(term)),
+    );
+  };
 }
 
 export function ContactChooser({ contacts, chosen, onChange }: ContactChooserProps): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
-  const shown = useMatches(contacts, query);
+  const search = useMemo(() => searchIn(contacts), [contacts]);
+  const shown = useMemo(() => search(query), [search, query]);
 
   return (
     <View className="flex-1">

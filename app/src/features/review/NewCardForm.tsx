@@ -10,7 +10,6 @@ import { TextLink } from '../../ui/TextLink';
 import { CardFields } from '../cardForm/CardFields';
 import { CardFormLayout } from '../cardForm/CardFormLayout';
 import type { CardForm } from '../cardForm/useCardForm';
-import { ContactsPrompt } from '../contacts/ContactsPrompt';
 import { DuplicateChoices } from '../duplicates/DuplicateChoices';
 import { DuplicatePanel } from '../duplicates/DuplicatePanel';
 import { useComparison } from '../duplicates/useComparison';
@@ -53,11 +52,20 @@ export function NewCardForm({
   const comparison = useComparison(form.content(), flow.isComparing ? candidates : [], unsure);
   const region = focused && !comparison ? reading?.regions[focused] : undefined;
 
-  const footer = (): ReactNode => comparison ? (
-    <DuplicateChoices comparison={comparison} captureId={card.captureId} replaces={card.replaces} isSaving={flow.isSaving} onSaveAnyway={flow.saveAnyway} onSettled={flow.settled} className="wide:flex-row" />
-  ) : (
-    <SaveBar flow={flow} label={saveLabel ?? t('common.save')} />
-  );
+  const footer = (): ReactNode =>
+    comparison ? (
+      <DuplicateChoices
+        comparison={comparison}
+        captureId={card.captureId}
+        replaces={card.replaces}
+        isSaving={flow.isSaving}
+        onSaveAnyway={flow.saveAnyway}
+        onSettled={flow.settled}
+        className="wide:flex-row"
+      />
+    ) : (
+      <SaveBar flow={flow} label={saveLabel ?? t('common.save')} />
+    );
 
   const fields = (): ReactNode => (
     <>
@@ -76,7 +84,6 @@ export function NewCardForm({
           if (!field) flow.checkDuplicates();
         }}
       />
-      <ContactsPrompt />
     </>
   );
 

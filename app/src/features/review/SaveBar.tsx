@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Switch } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
+import { TextLink } from '../../ui/TextLink';
 import { useKeyboardShown } from '../cardForm/useKeyboardShown';
 import { useContactsAccess } from '../contacts/useContactsAccess';
 import { ShareSelector } from '../sharing/ShareSelector';
@@ -12,7 +13,7 @@ import type { SaveFlow } from './useSaveFlow';
 /** The scope, both switches and Save. While the keyboard is up, all but Save give their room to the fields. */
 export function SaveBar({ flow, label }: { flow: SaveFlow; label: string }): ReactNode {
   const { t } = useTranslation();
-  const { isDenied } = useContactsAccess();
+  const { isDenied, remedy } = useContactsAccess();
   const { options, destination, choose } = flow;
   return (
     <View className="-mt-1 gap-1 wide:mt-0">
@@ -34,7 +35,14 @@ export function SaveBar({ flow, label }: { flow: SaveFlow; label: string }): Rea
               onChange={(inMyBook) => choose({ inMyBook })}
               className="shrink grow"
             />
-            {!isDenied && (
+            {isDenied ? (
+              <TextLink
+                tone="plum"
+                label={t('contacts.allowSaving')}
+                onPress={remedy.onPress}
+                className="shrink"
+              />
+            ) : (
               <Switch
                 label={t('review.toContacts')}
                 checked={options.toContacts}

@@ -1,5 +1,5 @@
 import type { Staff } from '@inyeon/contract';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';

@@ -8,5 +8,6 @@ export const contacts: Messages['contacts'] = {
   failed: 'Could not save to your contacts',
   failedHint: 'The card itself is safe. Try again in a moment.',
   needsAccess: 'Allow access to contacts to save people there.',
+  allowSaving: 'Allow contacts',
   allow: 'Allow',
 };

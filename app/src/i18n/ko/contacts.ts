@@ -6,5 +6,6 @@ export const contacts = {
   failed: '연락처에 저장하지 못했어요',
   failedHint: '명함은 그대로 있어요. 잠시 뒤 다시 시도해 주세요.',
   needsAccess: '연락처에 저장하려면 연락처 접근을 허용해 주세요.',
+  allowSaving: '연락처 접근 허용',
   allow: '허용하기',
 };
