@@ -32,10 +32,11 @@ export const ADD_ON_FAULTS = {
   linkedService: "One of Inyeon's own services takes no links",
 } as const;
 
-const link = (field: LinkField): z.ZodType<string | null, string | null | undefined> =>
+const link = (field: LinkField): z.ZodDefault<z.ZodType<string | null, string | null>> =>
   ShortText.refine((text) => !text || parseLink(field, text), ADD_ON_FAULTS.badLink)
-    .nullish()
-    .transform((text) => (text ? parseLink(field, text) : null));
+    .nullable()
+    .transform((text) => (text ? parseLink(field, text) : null))
+    .default(null);
 
 export const AddOnInput = z
   .object({

@@ -23,6 +23,7 @@ const users = {
   counts: route('admin', 'GET', '/admin/users/counts', 'How many users have each status').output(
     z.record(z.enum(USER_STATUSES), z.int()),
   ),
+  get: route('admin', 'GET', '/admin/users/{id}', 'One user').input(ById).output(ManagedUser),
   approve: route('admin', 'POST', '/admin/users/approve', 'Approve those of these users who still wait')
     .input(z.object({ ids: z.array(Id).min(1).max(LIMITS.approvedAtOnce), teamId: Id.nullish() }))
     .output(z.object({ ids: z.array(Id) })),

@@ -10,7 +10,7 @@ import { handOver } from './handover';
 import { cardStatistics } from './statistics';
 import { changeTeam, createTeam, deleteTeam } from './teams';
 import { approveUsers, changeUser } from './userChanges';
-import { countUsers, listUsers } from './userList';
+import { countUsers, describeUser, listUsers } from './userList';
 
 export { allCardFileHandlers as adminFileHandlers } from './allCards';
 
@@ -19,6 +19,7 @@ const users = {
     listUsers(db, member.companyId, input),
   ),
   counts: asMember.users.counts.handler(({ context: { db, member } }) => countUsers(db, member.companyId)),
+  get: asMember.users.get.handler(({ context: { db, member }, input }) => describeUser(db, member, input.id)),
   approve: asMember.users.approve.handler(async ({ context: { db, member }, input }) => ({
     ids: await approveUsers(db, member, input.ids, input.teamId),
   })),

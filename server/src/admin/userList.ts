@@ -5,13 +5,21 @@ import type { SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { cards } from '../cards/tables';
 import { users } from '../company/tables';
+import type { UserRow } from '../company/tables';
 import type { Queries } from '../db/database';
 import { readCursor, toPage } from '../db/paging';
-import { byName } from '../db/queries';
+import { byName, found } from '../db/queries';
+import { ownRow } from './scope';
 
 const Place = z.tuple([z.int32(), ShortText, Id]);
 
 const ownedCards = sql`${cards} where ${cards.ownerId} = ${users.id} and ${cards.deletedAt} is null`;
+
+const MANAGED = {
+  ...getTableColumns(users),
+  cardCount: sql`(select count(*) from ${ownedCards})`.mapWith(Number),
+  isSeat: isNotNull(users.homeUserId).mapWith(Boolean),
+};
 
 /** Someone who has left is of interest only while they have cards to hand over. */
 const listedIn = (companyId: string): SQL | undefined =>
@@ -41,12 +49,7 @@ export async function listUsers(
   const rank = byPoints ? sql<number>`-${users.points}` : sql<number>`0::integer`;
   const place = query.cursor ? readCursor(query.cursor, Place) : undefined;
   const rows = await db
-    .select({
-      ...getTableColumns(users),
-      rank,
-      cardCount: sql`(select count(*) from ${ownedCards})`.mapWith(Number),
-      isSeat: isNotNull(users.homeUserId).mapWith(Boolean),
-    })
+    .select({ ...MANAGED, rank })
     .from(users)
     .where(
       and(
@@ -61,6 +64,15 @@ export async function listUsers(
     .orderBy(rank, byName(users.name), users.id)
     .limit(query.limit + 1);
   return toPage(rows, query.limit, (row) => [row.rank, row.name, row.id]);
+}
+
+export async function describeUser(db: Queries, admin: UserRow, id: string): Promise<ManagedUser> {
+  return found(
+    await db
+      .select(MANAGED)
+      .from(users)
+      .where(ownRow(users, admin, id)),
+  );
 }
 
 export async function countUsers(db: Queries, companyId: string): Promise<Record<UserStatus, number>> {
