@@ -55,3 +55,10 @@ export async function addOffice(server: Server, details: Partial<typeof companie
 }
 
 export type Office = Awaited<ReturnType<typeof addOffice>>;
+
+/** Makes the admin's company a headquarters, and gives it an affiliate with an admin of its own. */
+export async function addAffiliate(server: Server, hqAdmin: Person) {
+  await hqAdmin.api.users.change({ id: hqAdmin.id, role: 'hqAdmin' });
+  const company = await hqAdmin.api.group.createAffiliate({ bizNo: newBizNo(), name: '누리봄로지스' });
+  return { company, admin: await addPerson(server, company.id, { name: '서지안', role: 'admin' }) };
+}
