@@ -1,6 +1,7 @@
 import { API_PATH, ApiError } from '@inyeon/contract';
 import { OpenAPIHandler } from '@orpc/openapi/fetch';
 import { experimental_ZodSmartCoercionPlugin as CoercionPlugin } from '@orpc/zod/zod4';
+import { addOnRoutes } from './addOns';
 import { captureRoutes } from './captures';
 import { cardRoutes } from './cards';
 import { entryRoutes } from './entry';
@@ -9,7 +10,7 @@ import type { Fault } from './faults';
 import { createWorld } from './world';
 
 const handler = new OpenAPIHandler(
-  { entryRoutes, captureRoutes, cardRoutes },
+  { entryRoutes, addOnRoutes, captureRoutes, cardRoutes },
   {
     plugins: [new CoercionPlugin()],
     customErrorResponseBodyEncoder: (error) =>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '@inyeon/contract';
-import type { CaptureFailure, CaptureJob, Card, Colleague, Me, Reading } from '@inyeon/contract';
+import type { AddOn, CaptureFailure, CaptureJob, Card, Colleague, Me, Reading } from '@inyeon/contract';
 
 export const now = () => new Date().toISOString();
 
@@ -46,6 +46,7 @@ export function createWorld() {
     me,
     people: [user, lead] as Colleague[],
     teams: [team],
+    addOns: [] as AddOn[],
     cards: new Map<string, Card>(),
     captures: new Map<string, CaptureJob>(),
     discardedCaptures: new Set<string>(),

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { AffiliateBanner } from '../features/affiliates/AffiliateBanner';
 import { OfflineBanner } from '../features/offline/OfflineBanner';
 import { usePalette } from '../theme/ThemeScope';
 import { useIsWide } from '../theme/useLayout';
@@ -13,15 +14,17 @@ export function MemberLayout(): ReactNode {
     <View className="flex-1 flex-row bg-canvas">
       {wide && <SideNav />}
       <View role="main" className="flex-1">
-        <OfflineBanner>
-          <Stack
-            screenOptions={({ route }) => ({
-              headerShown: false,
-              contentStyle: { backgroundColor: canvas },
-              animation: route.name === 'capture' ? 'fade_from_bottom' : 'default',
-            })}
-          />
-        </OfflineBanner>
+        <AffiliateBanner>
+          <OfflineBanner>
+            <Stack
+              screenOptions={({ route }) => ({
+                headerShown: false,
+                contentStyle: { backgroundColor: canvas },
+                animation: route.name === 'capture' ? 'fade_from_bottom' : 'default',
+              })}
+            />
+          </OfflineBanner>
+        </AffiliateBanner>
       </View>
     </View>
   );

@@ -17,6 +17,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import WalletCards from 'lucide-react-native/icons/wallet-cards';
+import { usePendingUserCount } from '../features/admin/users/userCounts';
 import { useUnreadCount } from '../features/boards/boardQueries';
 import { useOpenExchangeCount } from '../features/exchanges/exchangeQueries';
 import { useOpenRequestCount } from '../services/cards/counts';
@@ -54,7 +55,7 @@ export const SIDE_PLACES: Place[] = [
 ];
 
 export const ADMIN_PLACES: Place[] = [
-  { href: '/admin/users', label: 'navigation.users', icon: UserRound },
+  { href: '/admin/users', label: 'navigation.users', icon: UserRound, useCount: usePendingUserCount },
   { href: '/admin/teams', label: 'navigation.teams', icon: UsersRound },
   { href: '/admin/stats', label: 'navigation.stats', icon: ChartColumn },
   { href: '/admin/cards', label: 'navigation.allCards', icon: Files },

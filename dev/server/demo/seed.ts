@@ -1,5 +1,6 @@
 import type { Database } from '@inyeon/server/db/database';
 import { findOpenCompany } from '@inyeon/server/entry/membership';
+import { seedAdmin } from './admin';
 import { seedCards } from './cards';
 import { seedExchanges } from './exchanges';
 import { seedGroupware } from './groupware';
@@ -19,4 +20,5 @@ export async function seedDemoOnce(db: Database, url: string): Promise<void> {
   await seedCards(demo);
   await seedGroupware(demo);
   await seedExchanges(demo);
+  await seedAdmin(demo);
 }

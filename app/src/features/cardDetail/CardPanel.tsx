@@ -16,6 +16,7 @@ import { DawnPanel } from '../../ui/DawnPanel';
 import type { Glyph } from '../../ui/Icon';
 import { dotted } from '../../ui/PersonRow';
 import { Picture } from '../../ui/Picture';
+import type { PictureProps } from '../../ui/Picture';
 import { Tag } from '../../ui/Tag';
 import { Heading, Text } from '../../ui/Text';
 import { Touch } from '../../ui/Touch';
@@ -31,14 +32,20 @@ const SOURCE_ICONS: Record<CardSource, Glyph> = {
   exchange: ArrowLeftRight,
 };
 
+interface CardPanelProps {
+  card: Card;
+  /** Where to get the image, in place of the card books' copy. */
+  source?: PictureProps['source'];
+}
+
 /** The head of a card's detail: its image, name and tags. */
-export function CardPanel({ card }: { card: Card }): ReactNode {
+export function CardPanel({ card, source }: CardPanelProps): ReactNode {
   const { t } = useTranslation();
   const isMine = useMe().user.id === card.ownerId;
   const detail = dotted(employerOf(card), positionOf(card));
   return (
     <DawnPanel rings className="items-center p-4">
-      <Portrait card={card} />
+      <Portrait card={card} source={source} />
       <Heading variant="name" selectable className="mt-3 max-w-full text-center">
         {titleOf(card)}
       </Heading>
@@ -63,17 +70,23 @@ export function CardPanel({ card }: { card: Card }): ReactNode {
   );
 }
 
-function Portrait({ card }: { card: Card }): ReactNode {
+function Portrait({ card, source: given }: CardPanelProps): ReactNode {
   const { t } = useTranslation();
-  const { data: uri, isError } = useCardImage(card.imageKey);
+  const { data: uri, isError } = useCardImage(given ? null : card.imageKey);
+  const source = given ?? (uri && { uri });
   const [zoom, showZoom] = useSheet();
   if (!card.imageKey || isError) return <Avatar name={titleOf(card)} size={88} />;
   return (
     <>
-      <Touch aria-label={t('card.zoom')} disabled={!uri} onPress={showZoom} className="h-32 w-full wide:h-40">
-        {!!uri && (
+      <Touch
+        aria-label={t('card.zoom')}
+        disabled={!source}
+        onPress={showZoom}
+        className="h-32 w-full wide:h-40"
+      >
+        {!!source && (
           <Picture
-            source={{ uri }}
+            source={source}
             cachePolicy="none"
             contentFit="contain"
             label={t('card.image', { name: titleOf(card) })}
@@ -81,7 +94,7 @@ function Portrait({ card }: { card: Card }): ReactNode {
           />
         )}
       </Touch>
-      {!!uri && <ImageZoom {...zoom} source={{ uri }} />}
+      {!!source && <ImageZoom {...zoom} source={source} />}
     </>
   );
 }

@@ -12,7 +12,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useIsWide } from '../../theme/useLayout';
 import { Icon } from '../../ui/Icon';
 import type { Glyph } from '../../ui/Icon';
@@ -20,9 +20,9 @@ import { IconButton } from '../../ui/IconButton';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { Touch } from '../../ui/Touch';
-import { useSnack } from '../../ui/useSnack';
 import { useCopyText } from '../sending/useShareText';
 import { mailLink, numberLink, webLink } from './contactLinks';
+import { useOpenLink } from './useOpenLink';
 
 const ACTION_ICONS = { call: Phone, text: MessageSquare, mail: ArrowUpRight, open: ArrowUpRight, copy: Copy };
 type RowAction = keyof typeof ACTION_ICONS;
@@ -68,7 +68,7 @@ export function ContactRows({ contact }: { contact: ContactFields }): ReactNode 
 
 function ContactRow({ row, value }: { row: Row; value: string }): ReactNode {
   const { t } = useTranslation();
-  const snack = useSnack();
+  const openLink = useOpenLink();
   const copy = useCopyText();
   const isPc = useIsWide() && Platform.OS === 'web';
   const shown = formatPhone(value);
@@ -79,7 +79,7 @@ function ContactRow({ row, value }: { row: Row; value: string }): ReactNode {
 
   function run(action: RowAction): void {
     const link = LINKS[action]?.(value);
-    if (link) Linking.openURL(link).catch(() => snack.show({ kind: 'bad', title: t('card.noApp') }));
+    if (link) openLink(link);
     else copy(shown);
   }
 

@@ -7,6 +7,8 @@ import { PageTitle } from '../../navigation/PageTitle';
 import { useRefreshOnFocus } from '../../services/api/useRefreshOnFocus';
 import { useSession } from '../../services/session/useSession';
 import { Screen } from '../../ui/Screen';
+import { Tiles } from '../addOns/Tiles';
+import { PendingUsersNotice } from '../admin/users/PendingUsersNotice';
 import { UnfinishedCaptures } from '../queue/UnfinishedCaptures';
 import { UnreadPosts } from '../boards/UnreadPosts';
 import { RecentCards } from '../books/RecentCards';
@@ -35,8 +37,10 @@ export function HomeScreen(): ReactNode {
         <HomeBanner />
         <NewCardButtons />
         <OpenRequestsNotice />
+        <PendingUsersNotice />
       </View>
       <UnfinishedCaptures />
+      <Tiles />
       <RecentCards />
       <UnreadPosts />
     </Screen>

@@ -1,12 +1,10 @@
 import { usePathname } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOutbox } from '../../services/outbox/OutboxProvider';
 import { Icon } from '../../ui/Icon';
+import { StripAbove } from '../../ui/StripAbove';
 import { Text } from '../../ui/Text';
 import { TextLink } from '../../ui/TextLink';
 import { useCutOff, useUnsentCount } from './hooks';
@@ -15,26 +13,19 @@ import { useCutOff, useUnsentCount } from './hooks';
 export function OfflineBanner({ children }: { children: ReactNode }): ReactNode {
   const cutOff = useCutOff();
   const shown = usePathname() !== '/capture' && cutOff;
-  const insets = useSafeAreaInsets();
-  const below = useMemo(() => (shown ? { ...insets, top: 0 } : insets), [shown, insets]);
   return (
-    <>
-      {shown && <Strip top={insets.top} />}
-      <SafeAreaInsetsContext value={below}>{children}</SafeAreaInsetsContext>
-    </>
+    <StripAbove strip={shown && <Strip />} className="bg-sand">
+      {children}
+    </StripAbove>
   );
 }
 
-function Strip({ top }: { top: number }): ReactNode {
+function Strip(): ReactNode {
   const { t } = useTranslation();
   const outbox = useOutbox();
   const total = useUnsentCount();
   return (
-    <View
-      role="status"
-      className="flex-row items-center gap-2 bg-sand px-4 wide:px-6"
-      style={{ paddingTop: top }}
-    >
+    <>
       <Icon icon={CloudOff} size={16} />
       <Text variant="small" weight={600}>
         {t('capture.outbox.offline')}
@@ -43,6 +34,6 @@ function Strip({ top }: { top: number }): ReactNode {
         {total > 0 ? t('capture.outbox.waiting', { total }) : t('capture.outbox.nothingWaiting')}
       </Text>
       {total > 0 && <TextLink label={t('common.retry')} onPress={() => outbox.retryNow()} />}
-    </View>
+    </>
   );
 }

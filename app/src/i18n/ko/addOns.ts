@@ -1,1 +1,24 @@
-export const addOns = {};
+export const addOns = {
+  title: '바로가기',
+  myCard: '내 명함',
+  cannotOpen: '이 기기에서는 열 수 없어요',
+  cannotOpenHint: '관리자에게 스토어나 웹 주소를 추가해 달라고 요청해 주세요.',
+  edit: '바로가기 편집',
+  addService: '기본 서비스',
+  addOutside: '외부 앱·웹 페이지',
+  moveUp: '{{name}} 위로',
+  moveDown: '{{name}} 아래로',
+  remove: '홈에서 빼기',
+  removeQuestion: '‘{{name}}’ 바로가기를 모든 직원의 홈에서 뺄까요?',
+  label: '표시 이름',
+  icon: '아이콘',
+  howItOpens: '누르면 앱, 스토어, 웹 페이지 순으로 열어 봐요. PC에서는 웹 페이지가 열려요.',
+  links: {
+    deepLink: '앱 링크',
+    iosStoreUrl: 'App Store 주소',
+    androidStoreUrl: 'Google Play 주소',
+    webUrl: '웹 주소',
+  },
+  noLink: '주소를 하나 이상 입력해 주세요.',
+  badLink: '열 수 없는 주소예요. 띄어쓰기 없이 {{example}} 형식으로 입력해 주세요.',
+};

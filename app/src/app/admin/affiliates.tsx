@@ -1,0 +1,1 @@
+export { AffiliatesScreen as default } from '../../features/affiliates/AffiliatesScreen';

@@ -1,0 +1,1 @@
+export { AllCardsScreen as default } from '../../features/admin/cards/AllCardsScreen';

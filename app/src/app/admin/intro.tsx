@@ -1,0 +1,1 @@
+export { IntroEditorScreen as default } from '../../features/admin/design/IntroEditorScreen';

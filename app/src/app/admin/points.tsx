@@ -1,0 +1,1 @@
+export { PointsRuleScreen as default } from '../../features/admin/PointsRuleScreen';
