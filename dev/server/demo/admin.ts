@@ -43,10 +43,10 @@ async function seedDesign(admin: DemoPerson): Promise<void> {
 }
 
 async function seedComingsAndGoings({ db, url, staff: { admin } }: Demo): Promise<void> {
-  await joinDemo(db, url, { name: '강서진', phone: '+821000000021' });
-  await joinDemo(db, url, { name: '윤채아', phone: '+821000000022' });
+  await joinDemo(db, url, { name: '강서진', phone: '+821000000031' });
+  await joinDemo(db, url, { name: '윤채아', phone: '+821000000032' });
 
-  const leaver = await joinDemo(db, url, { name: '노태민', phone: '+821000000023' });
+  const leaver = await joinDemo(db, url, { name: '노태민', phone: '+821000000033' });
   await admin.api.users.approve({ ids: [leaver.id] });
   for (const name of ['표은결', '탁시온']) {
     await leaver.api.cards.create({
