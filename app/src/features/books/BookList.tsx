@@ -13,10 +13,11 @@ import type { Books } from './useBooks';
 
 interface BookListProps {
   books: Books;
+  role?: 'rowgroup';
   renderCard: (card: SeenCard) => ReactElement;
 }
 
-export function BookList({ books, renderCard }: BookListProps): ReactNode {
+export function BookList({ books, role, renderCard }: BookListProps): ReactNode {
   const { cards, answers, loadMore } = books.view;
   const list = useRef<ListHandle>(null);
 
@@ -27,6 +28,7 @@ export function BookList({ books, renderCard }: BookListProps): ReactNode {
   return (
     <List
       ref={list}
+      role={role}
       testID="card-book"
       data={cards}
       keyExtractor={({ id }) => id}

@@ -22,12 +22,12 @@ import { UnsentTag } from './cardTags';
 import type { Selection } from './useSelection';
 
 const COLUMNS = {
-  name: 'flex-[3]',
-  company: 'flex-[5]',
-  mobile: 'w-[132px]',
-  owner: 'w-[68px]',
-  scope: 'w-[104px]',
-  date: 'w-[88px]',
+  name: 'flex-[4] pr-2',
+  company: 'flex-[6] pr-2',
+  mobile: 'w-[128px] pr-2',
+  owner: 'w-[64px] pr-2',
+  scope: 'w-[116px]',
+  date: 'w-[80px]',
 };
 type Column = keyof typeof COLUMNS;
 
@@ -55,7 +55,7 @@ interface TableHeadProps {
 export function TableHead({ columns, order, onOrder, selection }: TableHeadProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View role="row" className="flex-row items-center border-b border-rule">
+    <View role="row" className="flex-row items-center overflow-hidden border-b border-rule">
       <View role="columnheader">
         <Checkbox
           bare
@@ -182,11 +182,7 @@ export const TableRow = memo(function TableRow({
         )}
       </View>
       {columns.map((column) => (
-        <View
-          key={column}
-          role="cell"
-          className={clsx('items-start', column !== 'scope' && 'pr-2', COLUMNS[column])}
-        >
+        <View key={column} role="cell" className={clsx('items-start', COLUMNS[column])}>
           {column === 'name' ? (
             <Touch
               aria-expanded={current}

@@ -51,7 +51,10 @@ export function DeskBooks({ books }: { books: Books }): ReactNode {
         {selection.cards.length > 0 && <SelectionBar selection={selection} />}
         <View
           {...(hasRows && { role: 'table', 'aria-label': t('books.title') })}
-          className={clsx('flex-1', selection.cards.length > 0 && 'mb-16')}
+          className={clsx(
+            'flex-1 web:[&>*]:[scrollbar-gutter:stable]',
+            selection.cards.length > 0 && 'mb-16',
+          )}
         >
           {hasRows && (
             <TableHead
@@ -62,6 +65,7 @@ export function DeskBooks({ books }: { books: Books }): ReactNode {
             />
           )}
           <BookList
+            role="rowgroup"
             books={books}
             renderCard={(card) => (
               <TableRow

@@ -53,15 +53,16 @@ export function PhoneBooks({ books }: { books: Books }): ReactNode {
       {!isBlank && (
         <View className="pt-3">
           <BookSearch books={books} />
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row items-center">
             <ScrollView
               horizontal
               showsHorizontalScrollIndicator={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-1.5 py-2"
+              contentContainerClassName="gap-1.5 py-2 pr-2"
             >
               <FilterChips books={books} />
             </ScrollView>
+            <View className="mr-2 h-9 w-px bg-rule" />
             <OrderButton books={books} />
           </View>
         </View>

@@ -92,7 +92,9 @@ function ContactRow({ row, value }: { row: Row; value: string }): ReactNode {
         className="min-h-12 flex-row items-center gap-3 px-3 py-2"
       >
         <Icon icon={row.icon} />
-        <Text className={clsx('flex-1', second && 'mr-10')}>{shown}</Text>
+        <Text variant={isPc ? 'sub' : 'body'} className={clsx('flex-1', second && 'mr-7')}>
+          {shown}
+        </Text>
         <Icon icon={ACTION_ICONS[main]} size={16} tone="fg-soft" />
       </Touch>
       {second && (
@@ -101,7 +103,7 @@ function ContactRow({ row, value }: { row: Row; value: string }): ReactNode {
           label={labelOf(second)}
           size={16}
           tone="fg-soft"
-          className="absolute right-10"
+          className="absolute right-8"
           onPress={() => run(second)}
         />
       )}

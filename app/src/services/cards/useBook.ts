@@ -15,11 +15,10 @@ export interface BookView {
   cards: SeenCard[];
   /** Changes when `cards` starts to answer another query. */
   answers: string;
-  /** The server has not answered, so these are the cards kept on the device. */
-  fromDevice: boolean;
+  /** The server has yet to answer this query. */
   isPending: boolean;
   error: unknown;
-  hasMore: boolean;
+
   loadMore(): void;
   refetch(): Promise<unknown>;
 }
@@ -53,19 +52,20 @@ export function useBook(asked: BookQuery): BookView {
   const entries = useStore(cache.store, (state) => state.entries);
   const goneIds = useStore(cache.store, (state) => state.goneIds);
 
-  const { data, isPending, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: api.cards.list.key({ type: 'infinite', input: query }),
-    meta: { book: query.book },
-    initialPageParam: undefined as string | undefined,
-    async queryFn({ pageParam: cursor, signal }) {
-      const page = await client.cards.list({ ...query, cursor }, { signal });
-      cache.keep(page.items, query);
-      return { ...page, query };
-    },
-    getNextPageParam: (page) => page.nextCursor,
-    // While a search is being typed, the last results stay rather than flicker.
-    placeholderData: (last, lastQuery) => (lastQuery?.meta?.book === query.book ? last : undefined),
-  });
+  const { data, isPending, isPlaceholderData, error, hasNextPage, isFetching, fetchNextPage, refetch } =
+    useInfiniteQuery({
+      queryKey: api.cards.list.key({ type: 'infinite', input: query }),
+      meta: { book: query.book },
+      initialPageParam: undefined as string | undefined,
+      async queryFn({ pageParam: cursor, signal }) {
+        const page = await client.cards.list({ ...query, cursor }, { signal });
+        cache.keep(page.items, query);
+        return { ...page, query };
+      },
+      getNextPageParam: (page) => page.nextCursor,
+      // While a search is being typed, the last results stay rather than flicker.
+      placeholderData: (last, lastQuery) => (lastQuery?.meta?.book === query.book ? last : undefined),
+    });
   const pages = useOnline() ? data?.pages : undefined;
 
   const cards = useMemo(() => {
@@ -74,7 +74,11 @@ export function useBook(asked: BookQuery): BookView {
           pages.flatMap((page) => page.items),
           { entries, goneIds },
         )
-      : selectCards(entries, query, user);
+      : selectCards(
+          entries.map((entry) => ({ ...entry, card: unsent.withEdits(entry.card) })),
+          query,
+          user,
+        );
     return withUnsent(known, unsent, query, user);
   }, [pages, entries, goneIds, unsent, query, user]);
 
@@ -84,15 +88,12 @@ export function useBook(asked: BookQuery): BookView {
     if (loaded?.pages.length === data?.pages.length) await fetchNextPage({ cancelRefetch: false });
   }
 
-  const hasMore = !!pages && hasNextPage;
   return {
     cards,
     answers: hashKey([pages?.[0]?.query ?? query]),
-    fromDevice: !pages,
-    isPending,
+    isPending: isPending || isPlaceholderData,
     error,
-    hasMore,
-    loadMore: () => void (hasMore && loadMore()),
+    loadMore: () => void (pages && hasNextPage && !isPlaceholderData && loadMore()),
     refetch,
   };
 }
