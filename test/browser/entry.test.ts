@@ -47,6 +47,7 @@ test('acceptance check 1: a new business number makes a company, with its first 
   expect(await (await page.request.get('/api/me')).json()).toMatchObject({
     user: { name: '한서윤', role: 'admin' },
   });
+  await expect(page.getByText('아직 명함이 없어요')).toBeVisible();
   await expectAccessible(page);
 });
 

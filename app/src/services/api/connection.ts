@@ -27,14 +27,7 @@ export function createConnection(line: Line): Connection {
     headers,
     customErrorResponseBodyDecoder: ApiError.fromBody,
     interceptors: [({ next, ...call }) => attempt(line, call.signal, (signal) => next({ ...call, signal }))],
-    // Taken apart, because a phone's fetch cannot read the body of React Native's Request.
-    fetch: async (request) =>
-      transport.fetch(request.url, {
-        method: request.method,
-        headers: request.headers,
-        body: (await request.text()) || undefined,
-        signal: request.signal,
-      }),
+    fetch: (request) => transport.fetch(request),
   });
   const client = createORPCClient<Client>(link);
   return {

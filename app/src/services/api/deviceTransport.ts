@@ -2,9 +2,11 @@ import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Transport } from './transport';
 
+const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
+
 export const deviceTransport: Transport = {
   // The token is the only credential: a cookie would outlive signing out.
-  fetch: (url, init) => fetch(url, { ...init, credentials: 'omit' }),
+  fetch: (request, init) => fetch(request, { ...init, credentials: 'omit' }),
 
   upload: ({ url, file, fields, onProgress, ...rest }) =>
     new File(file.uri).upload(url, {
@@ -18,8 +20,7 @@ export const deviceTransport: Transport = {
     }),
 
   save(name, mimeType) {
-    const folder = new Directory(Paths.cache, 'downloads');
-    const file = new File(folder, name.replace(/[\\/:*?"<>|%#]|^\./g, '_'));
+    const file = new File(downloads(), name.replace(/[\\/:*?"<>|%#]|^\./g, '_'));
     file.create({ intermediates: true, overwrite: true });
     const handle = file.open();
     return {
@@ -33,5 +34,9 @@ export const deviceTransport: Transport = {
         file.delete();
       },
     };
+  },
+
+  clearSaved() {
+    if (downloads().exists) downloads().delete();
   },
 };

@@ -3,7 +3,7 @@ import type { Transport } from './transport';
 const SAVING_TIME_MS = 60_000;
 
 export const deviceTransport: Transport = {
-  fetch: (url, init) => fetch(url, init),
+  fetch: (request, init) => fetch(request, init),
 
   // XMLHttpRequest, because fetch does not report an upload's progress.
   async upload({ url, headers, fieldName, file, fields, signal, onProgress }) {

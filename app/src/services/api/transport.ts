@@ -24,7 +24,9 @@ export interface Saving {
 
 /** How bytes leave and reach the device. */
 export interface Transport {
-  fetch(url: string, init: RequestInit): Promise<Response>;
+  fetch(request: Request | string, init?: RequestInit): Promise<Response>;
   upload(upload: Upload): Promise<{ status: number; body: string }>;
   save(name: string, mimeType?: string): Saving;
+  /** Erases the app's own copies of saved files, where it keeps any. */
+  clearSaved?(): void;
 }

@@ -55,7 +55,12 @@ export class Session {
 
   start(): () => void {
     const check = (due: boolean): void => void (due && this.refresh());
-    const stops = [this.connectivity.start(), focusManager.subscribe(check), onlineManager.subscribe(check)];
+    const stops = [
+      this.connectivity.start(),
+      this.onEnd(() => this.services.transport.clearSaved?.()),
+      focusManager.subscribe(check),
+      onlineManager.subscribe(check),
+    ];
     check(true);
     return () => stops.forEach((stop) => stop());
   }
