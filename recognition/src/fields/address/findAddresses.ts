@@ -3,7 +3,7 @@ import { type Finding, rank, weigh } from '../evidence';
 import { continuations } from '../layout/neighbours';
 import { hasHangul, hasWords, type Piece, replaceIn, type Search, slice, splitAt } from '../layout/pieces';
 import { dictionaryOf, repairLatinWords } from '../spelling/latinWords';
-import { respell } from '../spelling/syllables';
+import { differByOneLetter, respell } from '../spelling/syllables';
 import { ENDORSEMENT } from '../vocabulary/decoys';
 import { ADDRESS_LABEL, HEAD_OFFICE, OTHER_OFFICE } from '../vocabulary/labels';
 import {
@@ -14,7 +14,7 @@ import {
   PROVINCE_WORDS,
 } from '../vocabulary/places';
 import { LATIN_TITLE } from '../vocabulary/titles';
-import { words } from '../vocabulary/words';
+import { anyOf, words } from '../vocabulary/words';
 import { addressParts, koreanAddressStart } from './addressParts';
 
 const OFFICE = `(?:${HEAD_OFFICE}|(?:[가-힣\\d]{1,4} ?|[a-z&]+ )?${OTHER_OFFICE})(?![a-z])`;
@@ -27,8 +27,20 @@ const OTHER_MATTER = new RegExp(`\\b${LATIN_TITLE}\\b|\\d:\\d\\d|계좌|등록�
 const BROKEN_OFF = /\([^)]*\n[^(]*\)|[로길동-]\n\d+\b|\d,\n[가-힣]\S*$/;
 /** Other matter that follows an address on its line. */
 const NOTICE_AFTER = /(?<= )\(?(?:사업자|등록번호|계좌|영업시간|대표 ?:)/g;
-const PLACE_NAMES = words(`${PROVINCE_WORDS} ${DISTRICT_WORDS}`).filter((name) => name.length > 2);
-const ADDRESS_WORDS = [...PLACE_NAMES, '빌딩', '타워', '번길', '번지', '센터', '밸리', '디지털', '테크노'];
+const PROVINCES = words(PROVINCE_WORDS);
+const PLACE_NAMES = [...PROVINCES, ...words(DISTRICT_WORDS)];
+const BEFORE_DISTRICT = new RegExp(`[가-힣]+(?= ${anyOf(DISTRICT_WORDS)})`, 'g');
+const ADDRESS_WORDS = [
+  ...PLACE_NAMES.filter((name) => name.length > 2),
+  '빌딩',
+  '타워',
+  '번길',
+  '번지',
+  '센터',
+  '밸리',
+  '디지털',
+  '테크노',
+];
 
 const LATIN_ADDRESS_WORDS = dictionaryOf(
   [LATIN_STREET, LATIN_BUILDING, ...COUNTRIES.map(({ places }) => places), 'republic'].join(),
@@ -94,16 +106,25 @@ function isAddress(lines: Piece[]): boolean {
   return isStreetAndTown || (/\d/.test(text) && parts.length + Number(LABEL.test(text)) >= 2);
 }
 
+/** Before a district there can only be a province, however clearly something else was read. */
+function withPlaceNames(line: Piece): Piece {
+  return replaceIn(respell(line, ADDRESS_WORDS), BEFORE_DISTRICT, (read) =>
+    PLACE_NAMES.includes(read)
+      ? read
+      : (PROVINCES.find((province) => differByOneLetter(read, province)) ?? read),
+  );
+}
+
 function repaired(line: Piece): Piece {
   return repairLatinWords(
-    replaceIn(respell(line, ADDRESS_WORDS), /(?<=\d)[충총증츰](?![가-힣])/g, () => '층'),
+    replaceIn(withPlaceNames(line), /(?<=\d)[충총증츰](?![가-힣])/g, () => '층'),
     LATIN_ADDRESS_WORDS,
   );
 }
 
 function read([first, ...others]: [Piece, ...Piece[]]): { address: Finding; before: Piece } {
   const labelEnd = (LABEL.exec(first.text) ?? LETTER_OR_ICON.exec(first.text))?.[0].length ?? 0;
-  const start = Math.max(labelEnd, koreanAddressStart(respell(first, ADDRESS_WORDS).text) ?? 0);
+  const start = Math.max(labelEnd, koreanAddressStart(withPlaceNames(first).text) ?? 0);
   const pieces = [slice(first, start), ...others];
   const [joint = ''] = /[,-]$/.exec(first.text) ?? [];
   const joined = ([opening, ...lines]: Piece[]): string =>

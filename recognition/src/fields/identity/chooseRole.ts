@@ -1,6 +1,6 @@
 import { bestAbove, type Finding, weigh } from '../evidence';
 import { closeness, continuations, distance, inReadingOrder, onOneRow } from '../layout/neighbours';
-import { hasHangul, type Piece } from '../layout/pieces';
+import { hasHangul, type Piece, weakestReading } from '../layout/pieces';
 import { LATIN_LINE_OF_WORK, LINE_OF_WORK, LOOSE_KOREAN_UNIT } from '../vocabulary/departments';
 import { hasLegalForm, type Phrase } from './phrase';
 
@@ -12,6 +12,8 @@ const LIKE_A_DEPT = new RegExp(
   'i',
 );
 const HELP_DESK = /^(?:고객|고객상담|콜|상담|A\/?S) ?센터$/;
+/** A name in Hanja beside the title is read as faint Hangul. */
+const NOT_HANJA = 0.8;
 const UNFINISHED = / (?:of|at|for|and|&)$/;
 
 const nearAny = (piece: Piece, anchors: Piece[]): number =>
@@ -80,7 +82,9 @@ export function chooseDept(
       return !HELP_DESK.test(piece.text) && !(isBeside(piece, 'organisation') && isBeside(piece, 'title'));
     if (kind === 'organisation') return LIKE_A_DEPT.test(piece.text) && !hasLegalForm(piece.text);
     const sharesLineWithTitle =
-      /[가-힣]{3}|[a-z]{4}/.test(piece.text) && title.some(({ box }) => box.top === piece.box.top);
+      /[가-힣]{3}|[a-z]{4}/.test(piece.text) &&
+      weakestReading([piece]) > NOT_HANJA &&
+      title.some(({ box }) => box.top === piece.box.top);
     return kind === 'other' && (LIKE_A_DEPT.test(piece.text) || sharesLineWithTitle);
   };
   const asDept = ({ kind, piece }: Phrase): number =>

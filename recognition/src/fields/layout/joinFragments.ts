@@ -1,16 +1,21 @@
 import { onOneRow } from './neighbours';
-import { bottomOf, type Piece, rightOf, slice } from './pieces';
+import { bottomOf, type Piece, rightOf, slice, weakestReading } from './pieces';
 
 /** Between two boxes, in line heights. */
 const WORD_GAP = 0.18;
 const LETTER_SPACING = 1.5;
 const SAME_SIZE = 1.18;
+/** The box of a single syllable has less margin. */
+const SAME_SIZE_ALONE = 1.45;
+const SPACED_WORD = /^[가-힣](?:(?: [가-힣]){1,3}| [가-힣]{2}|[가-힣] [가-힣])$/;
+const NOT_AN_ICON = 0.8;
 
 function carriesOn(line: Piece, next: Piece): boolean {
   const [smaller = 0, larger = 0] = [line.box.height, next.box.height].sort((a, b) => a - b);
-  const isLetterSpaced = /^[가-힣](?: [가-힣]){1,3}$/.test(`${line.text} ${next.text}`);
+  const isLetterSpaced =
+    SPACED_WORD.test(`${line.text} ${next.text}`) && weakestReading([line, next]) > NOT_AN_ICON;
   const gap = next.box.left - rightOf(line.box);
-  if (isLetterSpaced) return larger < smaller * SAME_SIZE && gap < larger * LETTER_SPACING;
+  if (isLetterSpaced) return larger < smaller * SAME_SIZE_ALONE && gap < larger * LETTER_SPACING;
   // A character on its own is more often an icon or an emblem than part of a word.
   return (
     larger < smaller * SAME_SIZE &&
@@ -31,10 +36,10 @@ function joined(line: Piece, next: Piece): Piece {
 }
 
 /** Where two boxes overlap, the last character of one is read again as the first of the next. */
-function withoutEcho(line: Piece, next: Piece): Piece {
+function withoutEcho(line: Piece, next: Piece): [Piece, Piece] {
   const apart = Math.abs((next.centres[0] ?? 0) - (line.centres.at(-1) ?? 0));
-  const isEcho = line.text.endsWith(next.text.charAt(0)) && apart < line.box.height / 2;
-  return isEcho ? slice(next, 1) : next;
+  if (!line.text.endsWith(next.text.charAt(0)) || apart > line.box.height / 2) return [line, next];
+  return / .$/.test(line.text) ? [slice(line, 0, line.text.length - 1), next] : [line, slice(next, 1)];
 }
 
 /** Joins the parts of a printed line that were detected apart. */
@@ -44,10 +49,9 @@ export function joinFragments(fragments: Piece[]): Piece[] {
     const at = lines.findLastIndex(
       (line) => onOneRow(line, fragment) && rightOf(line.box) < fragment.box.left + fragment.box.height,
     );
-    const line = lines[at];
-    const next = line ? withoutEcho(line, fragment) : fragment;
-    if (line && carriesOn(line, next)) lines[at] = joined(line, next);
-    else lines.push(next);
+    const [before] = at < 0 ? [] : lines.splice(at, 1);
+    const pair = before && withoutEcho(before, fragment);
+    lines.push(...(pair && carriesOn(...pair) ? [joined(...pair)] : (pair ?? [fragment])));
   }
   return lines;
 }

@@ -28,6 +28,7 @@ describe('tidyLines', () => {
 
   it('drops a syllable that two overlapping boxes both read', () => {
     expect(tidied(...pair('박현', '현 기획실', -24, 26))).toEqual(['박현', '기획실']);
+    expect(tidied(...pair('Manager Z', 'Zola', -14, 26))).toEqual(['Manager', 'Zola']);
   });
 
   it('parts two columns that were read as one line', () => {

@@ -70,7 +70,9 @@ function read(
     return readValid(`${areaCode}-${text}`, country, areaCode.length + 1);
   }
   // An icon or a plus sign may have been read as one more digit.
-  const withoutIcon = /^\d(?:0\d{1,2}|82)\D/.test(text) ? readValid(text.slice(1), country, -1) : undefined;
+  const withoutIcon = /^\d(?:0\d{1,2}(?!(?:-\d+){3})|82)\D/.test(text)
+    ? readValid(text.slice(1), country, -1)
+    : undefined;
   return withoutIcon ?? readAsPrinted(text, isLabelled);
 }
 

@@ -20,7 +20,7 @@ const AT_HOST = new RegExp(` ?@ ?(?:(${PRINTED_HOST})|([a-z\\d-]+(?:[.,][a-z\\d-
 const LAST_WORD = /[\w.+-]+$/;
 /** A stray space splits a mailbox after a lower-case scrap or a sign, never after a number or a name. */
 const SPLIT_MAILBOX = /(?<![\w.+-])(?:[a-z][a-z\d._-]* ){1,2}[a-z\d._-]+$/;
-const WORD_LABEL = new RegExp(`${EMAIL_LABEL}(?:[ .:)|_-]+|(?<=e.?mail))(?=\\w[\\w.+ -]*$)`, 'i');
+const WORD_LABEL = new RegExp(`${EMAIL_LABEL}(?:[ .:)|_-]+|(?<=e.?ma[il1]{2}))(?=\\w[\\w.+ -]*$)`, 'i');
 const LETTER_LABEL = /^(?:[a-zA-Z][.:]? |[EM][._-](?=[a-z\d]))/;
 const LABEL_BEFORE = new RegExp(`(?:${EMAIL_LABEL}|(?<!\\S)\\S)?[ .:)|_-]*$`, 'i');
 

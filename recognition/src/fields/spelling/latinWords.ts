@@ -7,6 +7,11 @@ const REPAIRS: [RegExp, string][] = [
   [/(?<=\b[A-Z]{1,2}\d[A-Z\d]? )O(?=[A-Z]{2}\b)|(?<=\d)O(?=[\d호층])|\bO(?=\d{2})/g, '0'],
   [/(?<=\b[A-Z])l\b(?! [A-Z][a-z]+$)|(?<=\b[A-Z]{2,})l(?![a-z])|\bl(?=[A-Z]+\b|n[cdfnstv])/g, 'I'],
   [/(?<=-)[gq][il1]{1,2}I?\b/g, 'gil'],
+  [/(?<=[a-z]-s)[l1]\b/g, 'i'],
+  // These letters have one shape in both cases.
+  [/\bvP\b/g, 'VP'],
+  [/\bc(?=[ETF][Oo]\b)/g, 'C'],
+  [/(?<=\bC[ETFO])o\b/g, 'O'],
   [/(?<=[a-z]-)o(?=,)/g, 'ro'],
   [/(?<=[sS]tra)B(?=e\b)/g, 'ß'],
   [/(?<=\b(?:[A-Z]{2,}|Head|Director))of(?![a-z])/g, ' of'],

@@ -6,10 +6,14 @@ export function jamoOf(syllable: string): [initial: string, vowel: string, final
   return parts && [parts.choseong, parts.jungseong, parts.jongseong];
 }
 
-/** A misread syllable usually has two of its three letters right. */
+/** For syllables or whole words: a misread syllable usually has two of its three letters right. */
 export function differByOneLetter(a: string, b: string): boolean {
-  const others = jamoOf(b);
-  return jamoOf(a)?.filter((letter, index) => letter !== others?.[index]).length === 1;
+  const [these = [], those = []] = [a, b].map((word) =>
+    [...word].flatMap((syllable) => jamoOf(syllable) ?? []),
+  );
+  return (
+    these.length === those.length && these.filter((letter, index) => letter !== those[index]).length === 1
+  );
 }
 
 /** A syllable read better than this is believed even where it spells no known word. */

@@ -15,7 +15,7 @@ export const NUMBER_LABELS: Record<NumberLabel, string> = {
 };
 
 export const EMAIL_LABEL = anyOf(
-  'e-mail e_mail e.mail e·mail e-mai1 e-maii e-mall mail 이메일 전자우편 메일',
+  'e-mail e_mail e.mail e·mail e-mai1 e-maii e-mall emall emai1 mail 이메일 전자우편 메일',
 );
 export const WEB_LABEL = anyOf('homepage home_page website web_site web url home 홈페이지 웹사이트 누리집');
 export const ADDRESS_LABEL = anyOf('address addr add 주소 도로명 지번');
