@@ -112,7 +112,7 @@ CREATE TABLE "cards" (
 	"updated_at" timestamp(3) with time zone NOT NULL,
 	"in_owners_book" boolean NOT NULL,
 	"erased" boolean DEFAULT false NOT NULL,
-	"deleted_at" timestamp(3) with time zone,
+	"deleted" boolean GENERATED ALWAYS AS (deleted_at is not null) STORED NOT NULL,
 	"full_text" text NOT NULL,
 	"open_text" text NOT NULL,
 	"shared_with" uuid[] DEFAULT '{}' NOT NULL,
@@ -134,6 +134,7 @@ CREATE TABLE "cards" (
 	"image_key" uuid,
 	"photo_key" uuid,
 	"dup_of_id" uuid,
+	"deleted_at" timestamp(3) with time zone,
 	"mobile_key" uuid,
 	"email_key" uuid,
 	"name_and_company_key" uuid,
@@ -341,11 +342,11 @@ CREATE INDEX "captures_finished_at_index" ON "captures" USING btree ("finished_a
 CREATE INDEX "recognitions_user_id_created_at_index" ON "recognitions" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "card_history_card_id_edit_key_lost_index" ON "card_history" USING btree ("card_id","edit_key","lost");--> statement-breakpoint
 CREATE INDEX "cards_company_id_change_no_index" ON "cards" USING btree ("company_id","change_no");--> statement-breakpoint
-CREATE INDEX "cards_company_id_created_at_id_index" ON "cards" USING btree ("company_id","created_at","id") WHERE "cards"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "cards_by_name" ON "cards" USING btree ("company_id","sort_key" collate "C","id") WHERE "cards"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "cards_by_owner" ON "cards" USING btree ("owner_id","created_at","id","share_scope","in_owners_book") WHERE "cards"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "cards_by_owner_and_name" ON "cards" USING btree ("owner_id","sort_key" collate "C","id") WHERE "cards"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "cards_open_to_company" ON "cards" USING btree ("company_id","created_at","id") WHERE "cards"."deleted_at" is null and "cards"."share_scope" = 'company';--> statement-breakpoint
+CREATE INDEX "cards_company_id_created_at_id_index" ON "cards" USING btree ("company_id","created_at","id") WHERE not "cards"."deleted";--> statement-breakpoint
+CREATE INDEX "cards_by_name" ON "cards" USING btree ("company_id","sort_key" collate "C","id") WHERE not "cards"."deleted";--> statement-breakpoint
+CREATE INDEX "cards_by_owner" ON "cards" USING btree ("owner_id","created_at","id","share_scope","in_owners_book") WHERE not "cards"."deleted";--> statement-breakpoint
+CREATE INDEX "cards_by_owner_and_name" ON "cards" USING btree ("owner_id","sort_key" collate "C","id") WHERE not "cards"."deleted";--> statement-breakpoint
+CREATE INDEX "cards_open_to_company" ON "cards" USING btree ("company_id","created_at","id") WHERE not "cards"."deleted" and "cards"."share_scope" = 'company';--> statement-breakpoint
 CREATE INDEX "cards_by_list_entry" ON "cards" USING gin ("shared_with","bookmarked_by","tags") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "cards_company_key_index" ON "cards" USING btree ("company_key");--> statement-breakpoint
 CREATE INDEX "cards_mobile_key_index" ON "cards" USING btree ("mobile_key") WHERE "cards"."mobile_key" is not null;--> statement-breakpoint

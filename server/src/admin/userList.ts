@@ -3,7 +3,7 @@ import type { ManagedUser, Page, UserQuery, UserStatus } from '@inyeon/contract'
 import { and, count, eq, getTableColumns, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import { cards } from '../cards/tables';
+import { cards, isLive } from '../cards/tables';
 import { users } from '../company/tables';
 import type { UserRow } from '../company/tables';
 import type { Queries } from '../db/database';
@@ -13,7 +13,7 @@ import { ownRow } from './scope';
 
 const Place = z.tuple([z.int32(), ShortText, Id]);
 
-const ownedCards = sql`${cards} where ${cards.ownerId} = ${users.id} and ${cards.deletedAt} is null`;
+const ownedCards = sql`${cards} where ${cards.ownerId} = ${users.id} and ${isLive}`;
 
 const MANAGED = {
   ...getTableColumns(users),

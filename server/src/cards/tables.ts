@@ -1,6 +1,6 @@
 import { CARD_SOURCES, REQUEST_STATES, SHARE_SCOPES } from '@inyeon/contract';
 import type { HistoryEntry } from '@inyeon/contract';
-import { isNotNull, isNull, sql } from 'drizzle-orm';
+import { isNotNull, not, sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import {
   bigint,
@@ -47,7 +47,10 @@ export const cards = pgTable(
     inOwnersBook: boolean().notNull(),
     /** An erased card keeps a blank row, so that an outside system still learns of its deletion. */
     erased: boolean().notNull().default(false),
-    deletedAt: instant(),
+    /** Queries test this. Until a table is analysed, the planner takes `deleted_at is null` for rare and misuses indexes. */
+    deleted: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`deleted_at is not null`),
     fullText: text().notNull(),
     openText: text().notNull(),
     /** The share list lives in the row, so that visibility needs no join and a handover is one update. */
@@ -71,6 +74,7 @@ export const cards = pgTable(
     imageKey: uuid(),
     photoKey: uuid(),
     dupOfId: uuid(),
+    deletedAt: instant(),
     mobileKey: uuid(),
     emailKey: uuid(),
     nameAndCompanyKey: uuid(),
@@ -80,17 +84,17 @@ export const cards = pgTable(
   },
   (table) => [
     index().on(table.companyId, table.changeNo),
-    index().on(table.companyId, table.createdAt, table.id).where(isNull(table.deletedAt)),
-    index('cards_by_name').on(table.companyId, placeByName(table), table.id).where(isNull(table.deletedAt)),
+    index().on(table.companyId, table.createdAt, table.id).where(not(table.deleted)),
+    index('cards_by_name').on(table.companyId, placeByName(table), table.id).where(not(table.deleted)),
     index('cards_by_owner')
       .on(table.ownerId, table.createdAt, table.id, table.shareScope, table.inOwnersBook)
-      .where(isNull(table.deletedAt)),
+      .where(not(table.deleted)),
     index('cards_by_owner_and_name')
       .on(table.ownerId, placeByName(table), table.id)
-      .where(isNull(table.deletedAt)),
+      .where(not(table.deleted)),
     index('cards_open_to_company')
       .on(table.companyId, table.createdAt, table.id)
-      .where(sql`${table.deletedAt} is null and ${table.shareScope} = 'company'`),
+      .where(sql`not ${table.deleted} and ${table.shareScope} = 'company'`),
     // Every search of a GIN index reads its whole pending list, so that is kept short.
     index('cards_by_list_entry')
       .using('gin', table.sharedWith, table.bookmarkedBy, table.tags)
@@ -104,6 +108,8 @@ export const cards = pgTable(
       .where(sql`${table.deletedAt} is not null and not ${table.erased}`),
   ],
 );
+
+export const isLive = not(cards.deleted);
 
 export type CardRow = typeof cards.$inferSelect;
 

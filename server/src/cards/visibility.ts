@@ -1,9 +1,9 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { teams, users } from '../company/tables';
 import { isInAny, listHolds, membersOf } from './cardSets';
 import type { CardSet } from './cardSets';
-import { cards } from './tables';
+import { cards, isLive } from './tables';
 
 /** A member in the card books. */
 export interface MemberViewer {
@@ -27,7 +27,7 @@ export const readingAll = ({ companyId }: { companyId: string }): CompanyViewer 
 
 /** The cards that exist for a viewer, in full or locked. */
 export const existsFor = (viewer: Viewer): SQL | undefined =>
-  and(eq(cards.companyId, viewer.companyId), isNull(cards.deletedAt));
+  and(eq(cards.companyId, viewer.companyId), isLive);
 
 /** The one rule for who sees a card in full. */
 export function openTo(viewer: Viewer): CardSet[] {

@@ -55,11 +55,16 @@ type Step = History['saves' | 'changes'][number];
 
 const pick = <Item>(items: Item[], number: number) => items[number % items.length];
 
+async function nameLead({ db }: TestServer, model: Model, teamId: string, lead: Person) {
+  await db.update(teams).set({ leadUserId: lead.id }).where(eq(teams.id, teamId));
+  model.leadOfTeam.set(teamId, lead);
+}
+
 /** Does one step on the server and in the model. Staff changes go straight to the database. */
 async function play(server: TestServer, model: Model, step: Step) {
   const { db } = server;
   const card = pick(model.cards, step.card);
-  const ofCard = ['share', 'request', 'bookmark', 'delete'].includes(step.kind);
+  const ofCard = ['share', 'request', 'bookmark', 'delete', 'handOver'].includes(step.kind);
   const { companyId } = ofCard ? card.owner : pick(model.users, step.who);
   const staff = model.users.filter((user) => user.companyId === companyId);
   const active = staff.filter(({ status }) => status === 'active');
@@ -119,17 +124,13 @@ async function play(server: TestServer, model: Model, step: Step) {
       card.deleted = !card.deleted;
     },
     move: () => change(anyone, { teamId: pick([...teamIds, null], step.other) }),
-    async lead() {
-      const teamId = pick(teamIds, step.card);
-      await db.update(teams).set({ leadUserId: someone.id }).where(eq(teams.id, teamId));
-      model.leadOfTeam.set(teamId, someone);
-    },
+    lead: () => nameLead(server, model, pick(teamIds, step.card), someone),
     suspend: () =>
       anyone !== admin && change(anyone, { status: active.includes(anyone) ? 'suspended' : 'active' }),
     async handOver() {
-      if (anyone === someone) return;
-      await admin.api.users.handOver({ id: anyone.id, toUserId: someone.id });
-      model.handOver(anyone, someone);
+      if (card.owner === someone) return;
+      await admin.api.users.handOver({ id: card.owner.id, toUserId: someone.id });
+      model.handOver(card.owner, someone);
     },
   };
   await steps[step.kind]();
@@ -148,9 +149,8 @@ export async function playHistory(server: TestServer, history: History): Promise
         await addPerson(server, companyId, { teamId: pick([...teamIds, ...teamIds, null], number) }),
       );
   }
-  const leads = history.saves
-    .slice(0, 3)
-    .map((step) => ({ ...step, other: step.who, kind: 'lead' as const }));
-  for (const step of [...leads, ...history.saves, ...history.changes]) await play(server, model, step);
+  for (const user of model.users)
+    if (user.teamId && !model.leadOfTeam.has(user.teamId)) await nameLead(server, model, user.teamId, user);
+  for (const step of [...history.saves, ...history.changes]) await play(server, model, step);
   return model;
 }

@@ -1,11 +1,11 @@
 import { searchTerms } from '@inyeon/contract';
 import type { Book, CardFilter } from '@inyeon/contract';
-import { and, eq, gte, isNull, lt, not, or, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, not, or, sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import { listHolds, membersOf } from '../cardSets';
 import type { CardSet } from '../cardSets';
 import { companyKeyOf } from '../saving/content';
-import { cards } from '../tables';
+import { cards, isLive } from '../tables';
 import { openTo, seenInFull } from '../visibility';
 import type { Viewer } from '../visibility';
 
@@ -51,7 +51,7 @@ export function selectionFor(
     given(to, (value) => lt(cards.createdAt, asTime(value))),
   );
   const where = and(
-    isNull(cards.deletedAt),
+    isLive,
     // The full text includes the open text, so most rows are settled before visibility is worked out.
     given(hasTerms(cards.fullText, q), (matches) => and(matches, or(hasTerms(cards.openText, q), visible))),
     given(companyName, (value) => eq(cards.companyKey, companyKeyOf(viewer.companyId, value))),

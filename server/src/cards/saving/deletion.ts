@@ -1,12 +1,12 @@
 import { LIMITS } from '@inyeon/contract';
-import { and, eq, isNotNull, isNull, lt, not } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, not } from 'drizzle-orm';
 import type { UserRow } from '../../company/tables';
 import { NOW } from '../../db/columns';
 import type { Transaction } from '../../db/database';
 import { daysAgo, isAnyOf } from '../../db/queries';
 import { restoreCredits, reverseCredits } from '../../points/ledger';
 import type { Services } from '../../services';
-import { CHANGED, cardHistory, cards, shareRequests } from '../tables';
+import { CHANGED, cardHistory, cards, isLive, shareRequests } from '../tables';
 import { BLANK_CONTENT } from './content';
 import { matchKeys, sortOutMatches } from './duplicates';
 
@@ -14,7 +14,7 @@ export async function deleteCards(tx: Transaction, owner: UserRow, ids: string[]
   const deleted = await tx
     .update(cards)
     .set({ deletedAt: NOW, ...CHANGED })
-    .where(and(isAnyOf(cards.id, ids), eq(cards.ownerId, owner.id), isNull(cards.deletedAt)))
+    .where(and(isAnyOf(cards.id, ids), eq(cards.ownerId, owner.id), isLive))
     .returning({ id: cards.id });
   const deletedIds = deleted.map(({ id }) => id);
   await reverseCredits(tx, deletedIds);

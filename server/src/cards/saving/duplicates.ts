@@ -1,12 +1,12 @@
 import { hash } from 'node:crypto';
 import { MATCH_REASONS, duplicateKeys } from '@inyeon/contract';
 import type { Candidate, ContactFields, MatchReason } from '@inyeon/contract';
-import { and, isNull, or, sql } from 'drizzle-orm';
+import { and, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Queries } from '../../db/database';
 import { idOf, present, selectViewed } from '../seenCards';
 import type { ViewedRow } from '../seenCards';
-import { cards } from '../tables';
+import { cards, isLive } from '../tables';
 import { seenInFull } from '../visibility';
 import type { Viewer } from '../visibility';
 
@@ -46,7 +46,7 @@ function toCandidate(viewer: Viewer, keys: MatchKeys, row: ViewedRow): Candidate
 function matchesOf(keys: string[], first: SQL): SQL {
   const hasKey = or(...MATCH_REASONS.map((reason) => sql`${cards[`${reason}Key`]} = key`));
   return sql`unnest(${sql.param(keys)}::uuid[]) as key,
-    lateral (select ${cards.id} from ${cards} where ${and(hasKey, isNull(cards.deletedAt))} ${first}) as match`;
+    lateral (select ${cards.id} from ${cards} where ${and(hasKey, isLive)} ${first}) as match`;
 }
 
 /** Most checks find nothing, and this says so in a fraction of the time that building the full query takes. */

@@ -1,11 +1,11 @@
-import { and, eq, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, ne, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { teams, users } from '../../company/tables';
 import type { UserRow } from '../../company/tables';
 import type { Transaction } from '../../db/database';
 import { listHolds } from '../cardSets';
-import { CHANGED, cards } from '../tables';
+import { CHANGED, cards, isLive } from '../tables';
 import { idList, settleRequests, withPeopleAdded, withPeopleKept } from './shareLists';
 
 type Party = Pick<UserRow, 'id'>;
@@ -37,7 +37,7 @@ export async function handOverCards(tx: Transaction, from: Party, to: Party): Pr
   };
   const losers = sql`case ${cards.shareScope} when 'team' then ${losing('team')} when 'lead' then ${losing('lead')} else '{}' end`;
 
-  const handed = and(eq(cards.ownerId, from.id), isNull(cards.deletedAt));
+  const handed = and(eq(cards.ownerId, from.id), isLive);
   // The new owner no longer needs a share or a bookmark.
   await tx
     .update(cards)
