@@ -39,7 +39,7 @@ export function Touch({
       role={role}
       disabled={disabled}
       onPress={press}
-      className={clsx('active:opacity-70', disabled ? 'opacity-50' : 'web:hover:opacity-90', className)}
+      className={clsx('active:opacity-70', disabled ? 'opacity-50' : 'web:hover:brightness-95', className)}
       {...(Platform.OS === 'web' && SPACE_BAR_ROLES.includes(role) && { onKeyDown })}
       {...rest}
     />
