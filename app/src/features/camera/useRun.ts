@@ -19,6 +19,11 @@ export interface Run {
   remove(id: string): void;
 }
 
+const HEAD_START_MS = 60;
+
+/** Drawing Review would hold up the upload. Once that is under way, Review is drawn while the server reads. */
+const headStart = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, HEAD_START_MS));
+
 export function useRun(inBatchMode: boolean): Run {
   const { t } = useTranslation();
   const router = useRouter();
@@ -73,7 +78,9 @@ export function useRun(inBatchMode: boolean): Run {
         return;
       }
       const id = newId();
-      if (await keep(first, { id, source })) router.replace(`/review/${id}`);
+      if (!(await keep(first, { id, source }))) return;
+      await headStart();
+      router.replace(`/review/${id}`);
     },
     remove(id) {
       outbox.enqueue({ kind: 'discard', input: { id } });

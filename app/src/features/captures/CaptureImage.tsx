@@ -3,11 +3,14 @@ import type { MediaSize } from '@inyeon/contract';
 import { useQuery } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import type { ImageSource } from 'expo-image';
+import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useConnection } from '../../services/api/hooks';
 import { isUnread } from '../../services/captures/captures';
 import type { Capture } from '../../services/captures/captures';
 import { usePhotoIntake } from '../../services/outbox/OutboxProvider';
+import { Icon } from '../../ui/Icon';
 import { Picture } from '../../ui/Picture';
 
 /** The flattened card once it is read. Until then the photo, from the device if it is still there. */
@@ -29,11 +32,19 @@ export function useCaptureImage(capture: Capture, size: MediaSize = 'full'): Ima
 
 export function CaptureThumbnail({ capture, className }: { capture: Capture; className: string }): ReactNode {
   return (
-    <Picture
-      source={useCaptureImage(capture, 'thumbnail')}
-      cachePolicy="memory"
-      recyclingKey={capture.id}
-      className={clsx('rounded border-hairline border-rule bg-well', className)}
-    />
+    <View
+      className={clsx(
+        'items-center justify-center overflow-hidden rounded border-hairline border-rule bg-well',
+        className,
+      )}
+    >
+      <Icon icon={IdCard} tone="edge" />
+      <Picture
+        source={useCaptureImage(capture, 'thumbnail')}
+        cachePolicy="memory"
+        recyclingKey={capture.id}
+        className="absolute inset-0"
+      />
+    </View>
   );
 }

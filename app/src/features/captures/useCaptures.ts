@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { useConnection } from '../../services/api/hooks';
-import { useRefreshOnFocus } from '../../services/api/useRefreshOnFocus';
 import { JOBS_KEY, fetchJobs, storedJobs } from '../../services/captures/captureCache';
 import { isUnread, withUnsent } from '../../services/captures/captures';
 import type { Capture } from '../../services/captures/captures';
@@ -54,7 +53,7 @@ export function useLiveCaptures(): Captures {
   const { data, refetch } = captures;
   const online = useOnline();
   const reading = data?.some((capture) => isUnread(capture) && !capture.onDevice);
-  useRefreshOnFocus(refetch);
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
   useFocusEffect(
     useCallback(() => {
       if (!online) return;

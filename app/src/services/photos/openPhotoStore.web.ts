@@ -3,20 +3,19 @@ import { createStore, del, get, keys, set } from 'idb-keyval';
 import { JPEG_QUALITY, storedSize } from './photoStore';
 import type { PhotoStore } from './photoStore';
 
-function loadImage(uri: string): Promise<HTMLImageElement> {
-  return new Promise((resolve, reject) => {
+function loadImage(file: Blob): Promise<HTMLImageElement> {
+  const uri = URL.createObjectURL(file);
+  return new Promise<HTMLImageElement>((resolve, reject) => {
     const image = new Image();
     image.onload = () => resolve(image);
     image.onerror = () => reject(new ApiError('not_an_image'));
     image.src = uri;
-  });
+  }).finally(() => URL.revokeObjectURL(uri));
 }
 
 async function toJpeg(uri: string): Promise<Blob> {
-  const [image, original] = await Promise.all([
-    loadImage(uri),
-    fetch(uri).then((response) => response.blob()),
-  ]);
+  const original = await (await fetch(uri)).blob();
+  const image = await loadImage(original);
   const { width, height } = storedSize(image);
   if (original.type === 'image/jpeg' && width === image.width) return original;
 
