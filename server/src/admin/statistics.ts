@@ -1,6 +1,7 @@
 import { STATISTICS_MONTHS } from '@inyeon/contract';
 import type { Statistics, StatisticsQuery } from '@inyeon/contract';
-import { DrizzleQueryError, and, count, eq, gte, lt, sql } from 'drizzle-orm';
+import { DrizzleQueryError, and, eq, isNotNull, or, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import pg from 'pg';
 import { cards } from '../cards/tables';
 import { existsFor, readingAll } from '../cards/visibility';
@@ -40,37 +41,30 @@ export async function cardStatistics(
   query: StatisticsQuery,
 ): Promise<Statistics> {
   const bounds = await monthStarts(db, query);
-  const starts = sql`(${sql.param(bounds.map(({ start }) => start))}::timestamptz[])`;
-  const place = sql<number>`width_bucket(${cards.createdAt}, ${starts}) - 1`.as('place');
-  const [cells, staff] = await Promise.all([
-    db
-      .select({ ownerId: cards.ownerId, place, saved: count() })
-      .from(cards)
-      .where(
-        and(
-          existsFor(readingAll({ companyId })),
-          gte(cards.createdAt, sql`${starts}[1]`),
-          lt(cards.createdAt, sql`${starts}[${bounds.length}]`),
-        ),
-      )
-      .groupBy(cards.ownerId, place),
-    db
-      .select({ id: users.id, name: users.name, status: users.status })
-      .from(users)
-      .where(eq(users.companyId, companyId))
-      .orderBy(byName(users.name), users.id),
-  ]);
-
   const months = bounds.slice(0, -1).map(({ month }) => month);
-  const totals = months.map(() => 0);
-  const people = new Map(staff.map((user) => [user.id, { ...user, counts: months.map(() => 0), total: 0 }]));
-  for (const cell of cells) {
-    const owner = people.get(cell.ownerId);
-    if (!owner) continue;
-    owner.counts[cell.place] = cell.saved;
-    owner.total += cell.saved;
-    totals[cell.place] = (totals[cell.place] ?? 0) + cell.saved;
-  }
-  const shown = [...people.values()].filter(({ status, total }) => status === 'active' || total > 0);
-  return { months, totals, people: shown.sort((a, b) => b.total - a.total) };
+  const savedBetween = (first: number, end: number): SQL =>
+    sql`${cards.createdAt} >= ${bounds[first]?.start} and ${cards.createdAt} < ${bounds[end]?.start}`;
+  const perMonth = months.map((_, place) => sql`count(*) filter (where ${savedBetween(place, place + 1)})`);
+  const saved = db
+    .select({
+      ownerId: cards.ownerId,
+      counts: sql<number[] | null>`json_build_array(${sql.join(perMonth, sql`, `)})`.as('counts'),
+      total: sql<number | null>`count(*)::integer`.as('total'),
+    })
+    .from(cards)
+    .where(and(existsFor(readingAll({ companyId })), savedBetween(0, months.length)))
+    .groupBy(cards.ownerId)
+    .as('saved');
+
+  const rows = await db
+    .select({ id: users.id, name: users.name, counts: saved.counts, total: saved.total })
+    .from(users)
+    .leftJoin(saved, eq(saved.ownerId, users.id))
+    .where(and(eq(users.companyId, companyId), or(eq(users.status, 'active'), isNotNull(saved.ownerId))))
+    .orderBy(sql`${saved.total} desc nulls last`, byName(users.name), users.id);
+
+  const none = months.map(() => 0);
+  const people = rows.map((row) => ({ ...row, counts: row.counts ?? none, total: row.total ?? 0 }));
+  const totals = months.map((_, place) => people.reduce((sum, { counts }) => sum + (counts[place] ?? 0), 0));
+  return { months, totals, people };
 }
