@@ -7,6 +7,7 @@ import { cardRoutes } from './cards';
 import { entryRoutes } from './entry';
 import { answerWithFault } from './faults';
 import type { Fault } from './faults';
+import { groupwareRoutes } from './groupware';
 import { createWorld } from './world';
 
 const handler = new OpenAPIHandler(

@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { servePages } from '@inyeon/server/http/pages';
 import { test as base, expect } from '@playwright/test';
-import type { BrowserContext, BrowserContextOptions, ConsoleMessage, Page } from '@playwright/test';
+import type { BrowserContext, BrowserContextOptions, ConsoleMessage, Locator, Page } from '@playwright/test';
 import { devPages } from '../../../dev/server/devPages';
 import { SmsInbox } from '../../../dev/server/standIns';
 import { addOffice } from '../../support/people';
@@ -84,4 +84,10 @@ export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+}
+
+/** Presses a control that opens the file picker, and answers it. */
+export async function chooseFiles(control: Locator, files: Parameters<Locator['setInputFiles']>[0]) {
+  const [chooser] = await Promise.all([control.page().waitForEvent('filechooser'), control.click()]);
+  await chooser.setFiles(files);
 }
