@@ -5,6 +5,7 @@ import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import type { RecognitionFailure } from '@inyeon/contract';
 import type { RecognisedCard } from '@inyeon/recognition';
+import { RECOGNISER_ENVIRONMENT } from '@inyeon/recognition/environment';
 import { LoggableError } from '../log';
 import { TYPESCRIPT_FLAGS } from '../typescriptFlags';
 
@@ -20,7 +21,8 @@ const DEFAULTS: ReaderOptions = {
   script: fileURLToPath(new URL('./readerProcess.ts', import.meta.url)),
   timeoutMs: 20_000,
 };
-const MOST_THREADS = 4;
+// Each thread holds its own copy of the networks.
+const MOST_THREADS = 2;
 
 class Reader {
   readonly ready: Promise<unknown>;
@@ -28,7 +30,11 @@ class Reader {
   private readonly life = new AbortController();
 
   constructor(script: string, threads: number) {
-    this.child = fork(script, [String(threads)], { execArgv: TYPESCRIPT_FLAGS, serialization: 'advanced' });
+    this.child = fork(script, [String(threads)], {
+      execArgv: TYPESCRIPT_FLAGS,
+      env: { ...process.env, ...RECOGNISER_ENVIRONMENT },
+      serialization: 'advanced',
+    });
     this.child.on('error', (error) => this.life.abort(error));
     this.child.on('exit', (code, signal) =>
       this.life.abort(new LoggableError(`The reader ended with ${signal ?? code}`)),
