@@ -18,7 +18,12 @@ const ROW = 'min-h-11 flex-row items-center gap-1.5 border-t border-well py-1.5'
 function FieldName({ field }: { field?: Difference['field'] }): ReactNode {
   const { t, i18n } = useTranslation();
   return (
-    <Text variant="meta" tone="fg-soft" className={i18n.language === 'ko' ? 'w-11' : 'w-[68px]'}>
+    <Text
+      variant="meta"
+      tone="fg-soft"
+      numberOfLines={1}
+      className={i18n.language === 'ko' ? 'w-11' : 'w-14'}
+    >
       {field && t(`common.fields.${field}`)}
     </Text>
   );

@@ -3,7 +3,8 @@ import type { Candidate, ContactFields } from '@inyeon/contract';
 import { useState } from 'react';
 import { useConnection } from '../../services/api/hooks';
 
-const keysOf = (fields: ContactFields): string =>
+/** Equal for two sets of details that match the same cards. */
+export const keysOf = (fields: ContactFields): string =>
   Object.values(duplicateKeys(fields)).filter(Boolean).join('\n');
 
 interface DuplicateCheck {

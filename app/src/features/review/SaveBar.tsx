@@ -17,15 +17,15 @@ export function SaveBar({ flow, label }: { flow: SaveFlow; label: string }): Rea
   const { options, destination, choose } = flow;
   return (
     <View className="-mt-1 gap-1 wide:mt-0">
-      <View className="gap-1 wide:flex-row wide:flex-wrap wide:items-center wide:justify-end wide:gap-x-6">
+      <View className="gap-1 wide:flex-row wide:flex-wrap wide:items-center wide:justify-end wide:gap-x-4">
         <View
           className={
             useKeyboardShown()
               ? 'hidden'
-              : 'gap-1 wide:grow wide:flex-row wide:flex-wrap wide:items-center wide:gap-x-6 wide:shrink'
+              : 'gap-1 wide:grow wide:flex-row wide:flex-wrap wide:items-center wide:gap-x-4 wide:shrink'
           }
         >
-          <View className="wide:min-w-64 wide:grow">
+          <View className="wide:min-w-48 wide:grow">
             <ShareSelector value={options.sharing} onChange={(sharing) => choose({ sharing })} />
           </View>
           <View className="flex-row gap-5 px-3 wide:px-0">
@@ -57,7 +57,7 @@ export function SaveBar({ flow, label }: { flow: SaveFlow; label: string }): Rea
           disabled={destination === 'nowhere'}
           busy={flow.isSaving}
           onPress={flow.save}
-          className="wide:min-w-40"
+          className="wide:min-w-24"
         />
       </View>
       {destination === 'nowhere' && (

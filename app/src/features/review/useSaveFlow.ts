@@ -7,7 +7,7 @@ import type { CardForm } from '../cardForm/useCardForm';
 import { useSubmitCard } from '../cardForm/useSubmitCard';
 import { useSaveToContacts } from '../contacts/useSaveToContacts';
 import type { ContactSubject } from '../contacts/useSaveToContacts';
-import { useDuplicateCheck } from '../duplicates/useDuplicateCheck';
+import { keysOf, useDuplicateCheck } from '../duplicates/useDuplicateCheck';
 import { destinationOf } from './destination';
 import type { Destination } from './destination';
 import { useSaveDefaults } from './useSaveDefaults';
@@ -44,6 +44,14 @@ export interface SaveFlow {
   settled(card: Card | null): void;
 }
 
+interface PanelState {
+  /** The candidates that the user has been shown and has moved on from. */
+  seen: string[];
+  /** It holds only for the details that it was chosen for, since it lets a save past the server's check. */
+  anyway?: { dupOfId: string; keys: string };
+  stoppedSave?: boolean;
+}
+
 /** Takes a new card from its form, through the duplicate check, to the books and the phone's contacts. */
 export function useSaveFlow(form: CardForm, unsaved: UnsavedCard, onDone: () => void): SaveFlow {
   const { source, captureId, replaces } = unsaved;
@@ -54,15 +62,14 @@ export function useSaveFlow(form: CardForm, unsaved: UnsavedCard, onDone: () => 
   const [defaults, remember] = useSaveDefaults();
   const [chosen, setChosen] = useState<Partial<SaveOptions>>(unsaved.options ?? {});
   const { candidates, check, found } = useDuplicateCheck(id, form.start, unsaved.candidates);
-  const [panel, setPanel] = useState<{ seen: string[]; dupOfId?: string; stoppedSave?: boolean }>({
-    seen: [],
-  });
+  const [panel, setPanel] = useState<PanelState>({ seen: [] });
   const { isSubmitting } = useFormState({ control: form.fields.control });
   const options = { ...defaults, ...chosen };
   const toContacts = options.toContacts && contacts.canSave;
   const destination = destinationOf({ ...options, toContacts });
   const ids = candidates.map((candidate) => candidate.id);
-  const accepted = ids.find((each) => each === panel.dupOfId);
+  const accepted = (): string | undefined =>
+    panel.anyway?.keys === keysOf(form.content()) ? panel.anyway.dupOfId : undefined;
 
   function finish(person?: ContactSubject): void {
     form.finish();
@@ -89,7 +96,7 @@ export function useSaveFlow(form: CardForm, unsaved: UnsavedCard, onDone: () => 
     setPanel({ seen: [], stoppedSave: true });
   }
 
-  const save = (dupOfId = accepted): void =>
+  const save = (dupOfId = accepted()): void =>
     void form.fields.handleSubmit(() =>
       destination === 'books' ? saveToBooks(dupOfId) : saveToContactsOnly(),
     )();
@@ -99,7 +106,7 @@ export function useSaveFlow(form: CardForm, unsaved: UnsavedCard, onDone: () => 
     destination,
     candidates,
     isComparing: ids.some((each) => !panel.seen.includes(each)),
-    isSavingAnyway: accepted !== undefined,
+    isSavingAnyway: accepted() !== undefined,
     isSaving: isSubmitting || form.isFinished,
     choose(change) {
       setChosen({ ...chosen, ...change });
@@ -110,7 +117,10 @@ export function useSaveFlow(form: CardForm, unsaved: UnsavedCard, onDone: () => 
     showFields: () => setPanel({ seen: ids }),
     save: () => save(),
     // The fields and the scope have yet to be seen, unless it was Save that led to the panel.
-    saveAnyway: (dupOfId) => (panel.stoppedSave ? save(dupOfId) : setPanel({ seen: ids, dupOfId })),
+    saveAnyway: (dupOfId) =>
+      panel.stoppedSave
+        ? save(dupOfId)
+        : setPanel({ seen: ids, anyway: { dupOfId, keys: keysOf(form.content()) } }),
     settled: (card) => (card ? finish(card) : onDone()),
   };
 }
