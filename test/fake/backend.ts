@@ -11,7 +11,7 @@ import { groupwareRoutes } from './groupware';
 import { createWorld } from './world';
 
 const handler = new OpenAPIHandler(
-  { entryRoutes, addOnRoutes, captureRoutes, cardRoutes },
+  { entryRoutes, addOnRoutes, captureRoutes, cardRoutes, groupwareRoutes },
   {
     plugins: [new CoercionPlugin()],
     customErrorResponseBodyEncoder: (error) =>
