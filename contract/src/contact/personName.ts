@@ -5,7 +5,7 @@ export interface NameParts {
   given: string;
 }
 
-export const TWO_SYLLABLE_SURNAMES = ['남궁', '사공', '서문', '선우', '제갈', '황보', '독고', '망절'];
+const TWO_SYLLABLE_SURNAMES = ['남궁', '사공', '서문', '선우', '제갈', '황보', '독고', '망절'];
 /** These begin too many ordinary names to count as a surname in a name of three syllables. */
 const RARE_TWO_SYLLABLE_SURNAMES = ['강전', '동방', '소봉', '어금', '장곡', '황목'];
 const PARTICLE = /^(?:van|von|de|del|della|der|di|da|du|la|le|bin|al)$/;

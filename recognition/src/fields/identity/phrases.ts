@@ -20,7 +20,7 @@ const SEPARATOR = new RegExp(
 const PHRASE_GAP = 1.7;
 
 /** Cuts a line at its separators and wide gaps. */
-export function chunksOf(line: Piece): Piece[] {
+function chunksOf(line: Piece): Piece[] {
   const cuts = [
     ...[...line.text.matchAll(SEPARATOR)].map(({ index }) => index),
     ...wideGaps(line, PHRASE_GAP),

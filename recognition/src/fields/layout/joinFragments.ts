@@ -8,6 +8,7 @@ const SAME_SIZE = 1.18;
 /** The box of a single syllable has less margin. */
 const SAME_SIZE_ALONE = 1.45;
 const SPACED_WORD = /^[가-힣](?:(?: [가-힣]){1,3}| [가-힣]{2}|[가-힣] [가-힣])$/;
+const SPLIT_NUMBER = /(?<![\d.-])0\d{1,2}(?:\W{0,2}\n\W?\d{3,4}\W{1,3}|\W{1,3}\d{3,4}\W?\n\W?)\d{4}(?!\d)/;
 const NOT_AN_ICON = 0.8;
 
 function carriesOn(line: Piece, next: Piece): boolean {
@@ -15,7 +16,8 @@ function carriesOn(line: Piece, next: Piece): boolean {
   const isLetterSpaced =
     SPACED_WORD.test(`${line.text} ${next.text}`) && weakestReading([line, next]) > NOT_AN_ICON;
   const gap = next.box.left - rightOf(line.box);
-  if (isLetterSpaced) return larger < smaller * SAME_SIZE_ALONE && gap < larger * LETTER_SPACING;
+  if (isLetterSpaced || SPLIT_NUMBER.test(`${line.text}\n${next.text}`))
+    return larger < smaller * SAME_SIZE_ALONE && gap < larger * LETTER_SPACING;
   // A character on its own is more often an icon or an emblem than part of a word.
   return (
     larger < smaller * SAME_SIZE &&

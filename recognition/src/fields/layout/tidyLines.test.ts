@@ -16,6 +16,7 @@ describe('tidyLines', () => {
     ['대 표 T E L', '대표 TEL'],
     ['구매팀 1 과장', '구매팀 | 과장'],
     ['영업본부 1팀', '영업본부 1팀'],
+    ['010. 2345, 6789', '010. 2345. 6789'],
     ['11이호', '1101호'],
     ['02-345-678902-345-6780sol@hanbit.kr', '02-345-6789 02-345-6780 sol@hanbit.kr'],
   ])('reads %s as %s', (read, meant) => expect(tidied(printedLine(read))).toEqual([meant]));
@@ -24,6 +25,10 @@ describe('tidyLines', () => {
     expect(tidied(...pair('Priya', 'Raman', 2))).toEqual(['Priya Raman']);
     expect(tidied(...pair('Priya', 'Raman', 60))).toEqual(['Priya', 'Raman']);
     expect(tidied(...pair('홍길동', '과장', 2, 26))).toEqual(['홍길동', '과장']);
+  });
+
+  it('joins the groups of a telephone number', () => {
+    expect(tidied(...pair('M (010)', '2345-6789', 12, 28))).toEqual(['M (010) 2345-6789']);
   });
 
   it('drops a syllable that two overlapping boxes both read', () => {
