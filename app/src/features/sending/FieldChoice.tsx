@@ -20,7 +20,7 @@ export function FieldChoice({ contact }: { contact: ContactFields }): ReactNode 
           checked={field in always || chosen.includes(field)}
           disabled={field in always}
           onChange={(send) => choose(field, send)}
-          className="basis-1/3 pr-1"
+          className="min-w-[33%] pr-2"
         />
       ))}
     </View>

@@ -44,8 +44,6 @@ export const card: Messages['card'] = {
     lost: 'Not applied',
     lostHint: 'A later edit had already changed this, so it was not applied.',
     blank: '(empty)',
-    image: 'Card image',
-    replaced: 'Replaced with a new one',
   },
   lockedHint: 'You can see only its name and company. Ask for it, and its owner or an admin can share it.',
   missing: 'This card is not here',

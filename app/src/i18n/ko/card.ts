@@ -43,8 +43,6 @@ export const card = {
     lost: '반영 안 됨',
     lostHint: '더 나중에 고친 내용이 있어 이 수정은 반영되지 않았어요.',
     blank: '(비어 있음)',
-    image: '명함 이미지',
-    replaced: '새 이미지로 바꿈',
   },
   lockedHint: '이름과 회사명만 볼 수 있어요. 공유를 요청하면 등록한 사람이나 관리자가 승인할 수 있어요.',
   missing: '명함을 찾을 수 없어요',

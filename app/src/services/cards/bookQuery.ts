@@ -1,6 +1,5 @@
 import { searchTerms, searchTextOf } from '@inyeon/contract';
 import type { Book, Card, CardFilter, SeenCard, User } from '@inyeon/contract';
-import type { CachedCard } from './cachedCards';
 import { titleOf } from './cardNames';
 
 export const BOOK_ORDERS = ['newest', 'name'] as const;
@@ -10,7 +9,11 @@ export type BookQuery = CardFilter & { order: BookOrder };
 
 export type Viewer = Pick<User, 'id' | 'name' | 'companyId' | 'teamId'>;
 
-type Listed = Omit<CachedCard, 'characters'>;
+interface Listed {
+  card: SeenCard;
+  inTeamBook: boolean;
+  listedAt: string;
+}
 
 // Normalising takes far longer than matching, and every keystroke searches the same cards.
 const searchTexts = new WeakMap<SeenCard, string>();
