@@ -82,5 +82,12 @@ export const cardRoutes = {
     candidates: candidatesFor(world, input).filter(({ id }) => id !== input.exceptId),
   })),
 
+  checkAccess: serve.cards.checkAccess.handler(({ context: { world }, input }) => ({
+    locked: [],
+    gone: input.ids.filter((id) => !world.cards.has(id)),
+  })),
+
+  email: serve.cards.email.handler(() => ({})),
+
   countOpenRequests: serve.shareRequests.countOpen.handler(() => ({ count: 0 })),
 };
