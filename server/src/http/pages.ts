@@ -1,6 +1,7 @@
 import { extname, join } from 'node:path';
 import express, { Router } from 'express';
 import helmet from 'helmet';
+import { serveCompressedScripts } from './compressedScripts';
 
 const LOCAL_SOURCES = ["'self'", 'data:', 'blob:'];
 
@@ -18,6 +19,7 @@ export function servePages(folder: string): Router {
         },
       }),
     )
+    .use(serveCompressedScripts(folder))
     .use('/_expo', express.static(join(folder, '_expo'), forever))
     .use('/assets', express.static(join(folder, 'assets'), forever))
     .use(express.static(folder))
