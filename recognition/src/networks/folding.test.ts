@@ -14,8 +14,8 @@ test.each([
   const [logits] = model.nodesOf(lastOperator).at(-1).inputs;
   const compute = async (name) => {
     const run = await runtime.load(name, model.encode([logits]));
-    return (await run(size, (planes) => planes.set(planes.map((_, index) => Math.sin(index / 3)))))[logits]
-      .data;
+    const planes = new Float32Array(3 * size.width * size.height).map((_, index) => Math.sin(index / 3));
+    return (await run(planes, size))[logits].data;
   };
 
   const before = await compute('stock');

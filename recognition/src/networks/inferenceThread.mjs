@@ -23,11 +23,9 @@ async function answer({ network, model, planes, dims }) {
   return Object.fromEntries(Object.entries(tensors).map(([name, { data, dims }]) => [name, { data, dims }]));
 }
 
-parentPort.on('message', async (request) => {
-  const result = await answer(request).then(
-    (outputs) => ({ outputs }),
-    (error) => ({ error }),
-  );
-  const { buffer } = request.planes ?? request.model;
-  parentPort.postMessage({ ...result, buffer }, [buffer]);
-});
+parentPort.on('message', (request) =>
+  answer(request).then(
+    (outputs) => parentPort.postMessage({ outputs }),
+    (error) => parentPort.postMessage({ error }),
+  ),
+);

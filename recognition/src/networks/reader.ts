@@ -36,9 +36,9 @@ export async function loadReader(runtime: Runtime): Promise<Reader> {
 
   return async (levels) => {
     const width = levels.length / STRIP_HEIGHT;
-    const outputs = await run({ width, height: STRIP_HEIGHT }, (planes) => {
-      for (const plane of [0, 1, 2]) planes.set(levels, plane * levels.length);
-    });
+    const planes = new Float32Array(3 * levels.length);
+    for (const plane of [0, 1, 2]) planes.set(levels, plane * levels.length);
+    const outputs = await run(planes, { width, height: STRIP_HEIGHT });
     const rowOf = (output: string, index: number): Float32Array => {
       const { data, dims } = outputs[output]!;
       return (data as Float32Array).subarray(index * dims[2]!, (index + 1) * dims[2]!);

@@ -5,6 +5,7 @@ test.each([
   ['Gangse0-gu, UIsan', 'Gangseo-gu, Ulsan'],
   ['ECORAUM C0., LTD. CT0', 'ECORAUM CO., LTD. CTO'],
   ['0ffice lSO KlM', 'Office ISO KIM'],
+  ['vP CEo', 'VP CEO'],
   ['LindenstraBe 80', 'Lindenstraße 80'],
 ])('%s is %s', (read, printed) => {
   expect(settleLookalikes(read)).toBe(printed);

@@ -6,6 +6,8 @@ const BY_CONTEXT: [RegExp, string][] = [
   [/(?<=[A-Z]{2})l(?![a-z])|(?<![a-z])l(?=[A-Z])/g, 'I'],
   [/(?<=[Ss]tra)B(?=e)/g, 'ß'],
 ];
+/** Letters whose capital differs only in size, where capitals stand beside them. */
+const SMALL_CAPITAL = /^[cosvwz](?=[A-Z]+$)|(?<=^[A-Z]{2})o$/g;
 /** An internet address may mix letters and digits in any way. */
 const ADDRESS = /www|:\/\/|\w\.(com|net|org|kr|io)\b/i;
 
@@ -15,6 +17,9 @@ export function settleLookalikes(text: string): string {
   return text.replace(/\S+/g, (word) =>
     ADDRESS.test(word)
       ? word
-      : BY_CONTEXT.reduce((settled, [pattern, character]) => settled.replace(pattern, character), word),
+      : BY_CONTEXT.reduce(
+          (settled, [pattern, character]) => settled.replace(pattern, character),
+          word.replace(SMALL_CAPITAL, (letter) => letter.toUpperCase()),
+        ),
   );
 }

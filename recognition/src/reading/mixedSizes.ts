@@ -12,7 +12,7 @@ const LONGEST_LINE = 30;
 const NAME = /^(?=.{1,9}$)([가-힣]|[가-힣]{2}.*|.*[가-힣]{2})$/;
 const CLEAR = 0.8;
 /** In columns of ink. */
-const LEAST = { gap: 6, elongation: 1.6, height: 9 };
+const LEAST = { gap: 9, elongation: 1.6, height: 9 };
 const MARGIN = 0.25;
 const TOLERATED_LOSS = 0.05;
 
@@ -54,9 +54,8 @@ function partsOf({ box, ink, glyphs }: LineReading): Box[] {
       heightOf(left) < heightOf(right)
         ? [left, right, gaps.slice(0, index)]
         : [right, left, gaps.slice(index + 1)];
-    return gap >= Math.max(LEAST.gap, ...gapsInSmall) && isSmaller(small, large) && isName(large)
-      ? { small, large }
-      : [];
+    const standsApart = gapsInSmall.length > 0 && gap >= Math.max(LEAST.gap, ...gapsInSmall);
+    return standsApart && isSmaller(small, large) && isName(large) ? { small, large } : [];
   });
   const cut = bestOf(valid, ({ small, large }) => widthOf(small) * (heightOf(large) - heightOf(small)));
   return (cut ? [cut.large, cut.small] : []).map((mark) => {
