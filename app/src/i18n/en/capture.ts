@@ -60,7 +60,7 @@ export const capture: Messages['capture'] = {
     unfinished: 'Unfinished captures',
   },
   saveAll: {
-    action: 'Save {{total}} as read',
+    action: 'Save {{total}} now',
     title: 'Save cards with nothing to check',
     text_one: 'One card has no unsure field and no duplicate. It is saved as it was read.',
     text_other: '{{count}} cards have no unsure field and no duplicate. They are saved as they were read.',
