@@ -44,6 +44,10 @@ export const histories = fc.record({
     minLength: 6,
     maxLength: 8,
   }),
+  lastHandovers: fc.array(fc.record({ ...choices, kind: fc.constant('handOver' as const) }), {
+    minLength: 2,
+    maxLength: 2,
+  }),
   changes: fc.array(fc.record({ ...choices, kind: fc.constantFrom(...CHANGES) }), {
     minLength: 6,
     maxLength: 16,
@@ -151,6 +155,7 @@ export async function playHistory(server: TestServer, history: History): Promise
   }
   for (const user of model.users)
     if (user.teamId && !model.leadOfTeam.has(user.teamId)) await nameLead(server, model, user.teamId, user);
-  for (const step of [...history.saves, ...history.changes]) await play(server, model, step);
+  for (const step of [...history.saves, ...history.changes, ...history.lastHandovers])
+    await play(server, model, step);
   return model;
 }
