@@ -1,4 +1,5 @@
 import { ApiError } from '@inyeon/contract';
+import AsyncLock from 'async-lock';
 import { sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
 import type { Database, Transaction } from './database';
@@ -16,18 +17,24 @@ export const isAnyOf = (column: SQLWrapper, values: readonly string[]): SQL =>
 export const secondsFromNow = (seconds: number): SQL => sql`now() + make_interval(secs => ${seconds})`;
 export const daysAgo = (days: number): SQL => sql`now() - make_interval(days => ${days})`;
 
+// Waiting here holds no connection, so one company's queue of writes cannot take the whole pool.
+const turnsInProcess = new AsyncLock({ maxPending: Infinity });
+
 /** A transaction that runs alone among those that share a key, such as a company's id, across all processes. */
 export function exclusively<Result>(
   db: Database,
   keys: string | string[],
   work: (tx: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
-    // One order for everyone, so that two holders of several keys cannot wait for each other.
-    for (const key of [keys].flat().sort())
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
-    return work(tx);
-  });
+  // One order for everyone, so that two holders of several keys cannot wait for each other.
+  const ordered = [keys].flat().sort();
+  return turnsInProcess.acquire(ordered, () =>
+    db.transaction(async (tx) => {
+      for (const key of ordered)
+        await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+      return work(tx);
+    }),
+  );
 }
 
 /** Code points put Hangul in dictionary order, which some database locales do not. */
