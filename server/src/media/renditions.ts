@@ -4,6 +4,8 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { ApiError, LIMITS } from '@inyeon/contract';
 import type { MediaSize } from '@inyeon/contract';
+import AsyncLock from 'async-lock';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { TYPESCRIPT_FLAGS } from '../typescriptFlags';
 import type { FileStore } from './fileStore';
@@ -16,6 +18,10 @@ const HEIC_SCRIPT = fileURLToPath(new URL('./heicToJpeg.ts', import.meta.url));
 // Each file is opened once, so libvips' cache would only hold memory and descriptors.
 sharp.cache(false);
 
+// A decoded photo takes hundreds of megabytes, and a page of thumbnails asks for many at once.
+const whenDecoderIsFree = pLimit(2);
+const onceForEachPath = new AsyncLock({ maxPending: Infinity });
+
 export interface Rendition {
   path: string;
   type: string;
@@ -25,17 +31,18 @@ const isHeic = (row: MediaRow): boolean => HEIC_TYPES.includes(row.imageType ?? 
 const formatOf = (row: MediaRow): 'jpeg' | 'png' =>
   row.imageType === 'image/jpeg' || isHeic(row) ? 'jpeg' : 'png';
 
+async function heicToJpeg(path: string): Promise<Buffer> {
+  const options = { encoding: 'buffer', maxBuffer: LIMITS.fileBytes, timeout: 60_000 } as const;
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    [...TYPESCRIPT_FLAGS, HEIC_SCRIPT, path],
+    options,
+  );
+  return stdout;
+}
+
 async function render(files: FileStore, row: MediaRow, size: MediaSize): Promise<Buffer> {
-  if (isHeic(row) && size === 'full') {
-    const options = { encoding: 'buffer', maxBuffer: LIMITS.fileBytes, timeout: 60_000 } as const;
-    return (
-      await promisify(execFile)(
-        process.execPath,
-        [...TYPESCRIPT_FLAGS, HEIC_SCRIPT, files.pathOf(row.key)],
-        options,
-      )
-    ).stdout;
-  }
+  if (isHeic(row) && size === 'full') return whenDecoderIsFree(heicToJpeg, files.pathOf(row.key));
   const source = isHeic(row) ? (await renditionOf(files, row, 'full')).path : files.pathOf(row.key);
   const image = sharp(source, { autoOrient: true, failOn: 'none' });
   if (size === 'thumbnail')
@@ -49,9 +56,10 @@ export async function renditionOf(files: FileStore, row: MediaRow, size: MediaSi
   if (row.clean && size === 'full') return { path: files.pathOf(row.key), type: row.imageType };
 
   const path = files.pathOf(row.key, size);
-  if (!existsSync(path)) {
+  await onceForEachPath.acquire(path, async () => {
+    if (existsSync(path)) return;
     const bytes = await render(files, row, size).catch(() => Promise.reject(new ApiError('not_an_image')));
     await files.write(bytes, row.key, size);
-  }
+  });
   return { path, type: `image/${formatOf(row)}` };
 }

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readdir } from 'node:fs/promises';
+import { readFile, readdir } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
 import { once } from 'node:events';
 import { LIMITS } from '@inyeon/contract';
@@ -8,7 +8,7 @@ import { keepHouse } from '@inyeon/server/housekeeping';
 import { media } from '@inyeon/server/media/tables';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { addCompany, addOffice } from '../../support/people';
 import { suiteServer } from '../suiteServer';
 
@@ -52,6 +52,19 @@ test('a photo is served upright and without its EXIF, also as a thumbnail', asyn
   const [full, thumbnail] = [await imageAt(`/media/${key}`), await imageAt(`/media/${key}?size=thumbnail`)];
   expect([full.width, full.height, full.exif]).toEqual([600, 1200, undefined]);
   expect([thumbnail.width, thumbnail.height, thumbnail.exif]).toEqual([240, 480, undefined]);
+});
+
+test('a HEIC photo is served as a JPEG, and is decoded once however many ask at the same time', async () => {
+  const photo = await readFile(new URL('../../../recognition/fixtures/trading.heic', import.meta.url));
+  const { width, height } = await sharp(photo).metadata();
+  const { key } = await store(photo, 'IMG_0001.HEIC');
+  const write = vi.spyOn(server.services.files, 'write');
+  const [thumbnail, ...copies] = await Promise.all(
+    ['thumbnail', 'full', 'full'].map((size) => imageAt(`/media/${key}?size=${size}`)),
+  );
+  for (const copy of copies) expect(copy).toMatchObject({ format: 'jpeg', width, height });
+  expect(Math.max(thumbnail.width, thumbnail.height)).toBe(480);
+  expect(write.mock.calls.map(([, , size]) => size)).toEqual(['full', 'thumbnail']);
 });
 
 test.each([
