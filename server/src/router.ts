@@ -1,3 +1,5 @@
+import type { routes } from '@inyeon/contract';
+import type { Router } from '@orpc/server';
 import { adminFileHandlers, adminRouter } from './admin/router';
 import { boardRouter } from './boards/router';
 import { callerRouter } from './callers/router';
@@ -8,12 +10,13 @@ import { entryRouter } from './entry/router';
 import { exchangeRouter } from './exchanges/router';
 import { formRouter } from './forms/router';
 import type { FileHandlers } from './http/fileRoute';
+import type { RequestContext } from './http/procedures';
 import { serviceRouter } from './http/serviceRouter';
 import { mediaFileHandlers } from './media/router';
 import { mediaHolders } from './mediaHolders';
 import { pointRouter } from './points/router';
 
-export const router = {
+export const router: Router<typeof routes, RequestContext> = {
   ...serviceRouter,
   ...entryRouter,
   ...companyRouter,
