@@ -6,6 +6,7 @@ import cookieParser from 'cookie-parser';
 import express, { Router } from 'express';
 import type { Express, RequestHandler } from 'express';
 import helmet from 'helmet';
+import { withoutBlanks } from './http/blanks';
 import { refusalFor, sendRefusals } from './http/failures';
 import { serveFileRoutes } from './http/fileRoute';
 import { logRequests } from './http/requestLog';
@@ -15,6 +16,13 @@ import type { Services } from './services';
 function serveJsonRoutes(services: Services): RequestHandler {
   const handler = new OpenAPIHandler(router, {
     plugins: [new CoercionPlugin()],
+    clientInterceptors: [
+      ({ next, ...call }) =>
+        next({
+          ...call,
+          input: withoutBlanks(call.procedure['~orpc'].inputSchema, call.input, call.context.request.method),
+        }),
+    ],
     interceptors: [
       ({ context, next }) =>
         next().catch((error: unknown) => Promise.reject(refusalFor(error, context.response, services.log))),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tidy } from '../contact/plainText';
 import { LIMITS } from '../limits';
 
 // PostgreSQL can store neither NUL nor half of a surrogate pair.
@@ -11,10 +12,18 @@ const text = (limit: number): z.ZodString =>
     .max(limit);
 
 export const Id = z.guid().toLowerCase();
-export const Instant = z.iso.datetime({ offset: true });
+export const Instant = z.iso.datetime({
+  offset: true,
+  error: 'Give a time with its zone, such as 2027-01-07T00:00:00+09:00',
+});
+/** In a query, the + of an offset arrives as a space unless it was escaped. */
+export const InstantInQuery = z
+  .string()
+  .overwrite((value) => value.replace(/ (?=\d\d:\d\d$)/, '+'))
+  .check(Instant);
 export const ShortText = text(LIMITS.fieldLength);
 export const LongText = text(LIMITS.longTextLength);
-export const RequiredText = ShortText.min(1);
+export const RequiredText = ShortText.overwrite(tidy).min(1);
 
 export const ById = z.object({ id: Id });
 export const Done = z.object({});

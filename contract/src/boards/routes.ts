@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { route } from '../api/route';
-import { ById, Done, Id, Instant, PageQuery, pageOf } from '../api/values';
+import { ById, Done, Id, InstantInQuery, PageQuery, pageOf } from '../api/values';
 import { Board, Comment, NewComment, NewPost, Post, PostSummary } from './models';
 
 const PostQuery = PageQuery.extend({
   boardId: Id.optional(),
   unread: z.boolean().optional(),
-  since: Instant.optional().describe(
+  since: InstantInQuery.optional().describe(
     'Only later posts, oldest first. Times follow commit order, so the last createdAt seen misses and repeats nothing',
   ),
 });

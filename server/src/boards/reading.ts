@@ -6,7 +6,7 @@ import { users } from '../company/tables';
 import type { UserRow } from '../company/tables';
 import type { Queries } from '../db/database';
 import { pageByTime } from '../db/paging';
-import { found } from '../db/queries';
+import { asTime, found } from '../db/queries';
 import { toMediaFile } from '../media/library';
 import { media } from '../media/tables';
 import { signedFor } from './authorship';
@@ -63,7 +63,7 @@ export async function listPosts(
   const wanted = and(
     paging.where,
     boardId ? eq(postReaders.boardId, boardId) : undefined,
-    since ? gt(postReaders.createdAt, since) : undefined,
+    since ? gt(postReaders.createdAt, asTime(since)) : undefined,
     unread === undefined ? undefined : eq(postReaders.unread, unread),
   );
   return paging.page(await selectSummaries(db, reader, wanted, paging.orderBy, paging.limit));

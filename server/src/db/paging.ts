@@ -3,6 +3,7 @@ import type { Page } from '@inyeon/contract';
 import { asc, desc, sql } from 'drizzle-orm';
 import type { Column, SQL } from 'drizzle-orm';
 import { z } from 'zod';
+import { asTime } from './queries';
 
 export const writeCursor = (place: unknown): string =>
   Buffer.from(JSON.stringify(place)).toString('base64url');
@@ -40,7 +41,7 @@ export function pageByTime(
   const place = cursor ? readCursor(cursor, TimePlace) : undefined;
   const [direction, beyond] = first === 'newest' ? [desc, sql`<`] : [asc, sql`>`];
   return {
-    where: place && sql`(${table.createdAt}, ${table.id}) ${beyond} (${place[0]}, ${place[1]})`,
+    where: place && sql`(${table.createdAt}, ${table.id}) ${beyond} (${asTime(place[0])}, ${place[1]})`,
     orderBy: [direction(table.createdAt), direction(table.id)],
     limit: limit + 1,
     page: (rows) => toPage(rows, limit, (row) => [row.createdAt, row.id]),

@@ -14,6 +14,9 @@ export function found<Row>([row]: Row[]): Row {
 export const isAnyOf = (column: SQLWrapper, values: readonly string[]): SQL =>
   sql`${column} = any(${sql.param(values)})`;
 
+// ISO 8601 allows years and offsets that PostgreSQL refuses to parse.
+export const asTime = (instant: string): SQL => sql`to_timestamp(${Date.parse(instant) / 1000})`;
+
 export const secondsFromNow = (seconds: number): SQL => sql`now() + make_interval(secs => ${seconds})`;
 export const daysAgo = (days: number): SQL => sql`now() - make_interval(days => ${days})`;
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { UserRow } from '../company/tables';
 import type { Services } from '../services';
 import { admit, proven } from './admission';
+import { withoutBlanks } from './blanks';
 import { invalidInput } from './failures';
 import type { RequestContext } from './procedures';
 import { withUpload } from './upload';
@@ -22,7 +23,7 @@ type FileHandler = (context: FileContext) => Promise<void>;
 export type FileHandlers = Record<Name, FileHandler>;
 
 function parseInput<Parsed>(schema: z.ZodType, input: unknown): Parsed {
-  const parsed = schema.safeParse(input);
+  const parsed = schema.safeParse(withoutBlanks(schema, input));
   if (!parsed.success) throw invalidInput(parsed.error.issues);
   return parsed.data as Parsed;
 }
