@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { AxeBuilder } from '@axe-core/playwright';
 import { blankPhoto, capture, samplePhoto } from '../support/sampleCards';
 import { field, myCards, shoot } from './support/cardForm';
 import { button, expect, expectAccessible, test } from './support/fixtures';
@@ -149,9 +148,7 @@ test('the share sheet says why a scope is disabled, names who is added, and asks
   await page.getByRole('checkbox', { name: '영업1팀' }).click();
   await page.getByRole('searchbox').fill('ㅊㅁㅈ');
   await page.getByRole('checkbox', { name: '최민준' }).click();
-  // The picker alone, because react-native-web leaves aria-modal without a role on the sheet beneath it.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().include('[role=dialog]').analyze();
-  expect(violations.map(({ id }) => id)).toEqual([]);
+  await expectAccessible(page);
   await button(page, '2명 선택').click();
   await expect(page.getByRole('searchbox')).toBeHidden();
   await expect(page.getByRole('radio', { name: '직접 선택' })).toBeChecked();

@@ -1,5 +1,6 @@
+import { createContext, use, useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeScope, useScheme } from '../../theme/ThemeScope';
 import { SCRIMS } from '../../theme/tokens';
@@ -13,22 +14,35 @@ interface LayerProps {
   children: ReactNode;
 }
 
+const CoverBeneath = createContext<((change: (covers: number) => number) => void) | null>(null);
+
 /** Dims and covers the app. Holds the focus, and closes on Escape, Android's Back or a press on the scrim. */
-export function Layer({ label, onClose, children, ...modal }: LayerProps): ReactNode {
+export function Layer({ label, visible = true, onClose, children, ...modal }: LayerProps): ReactNode {
   const scheme = useScheme();
+  const [covers, setCovers] = useState(0);
+  const coverBeneath = use(CoverBeneath);
+  useEffect(() => {
+    if (!visible) return;
+    coverBeneath?.((count) => count + 1);
+    return () => coverBeneath?.((count) => count - 1);
+  }, [visible, coverBeneath]);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      // react-native-web takes the dialog role from a covered modal, but leaves it aria-modal.
+      aria-hidden={Platform.OS === 'web' && covers > 0}
+      visible={visible}
       onRequestClose={onClose}
       {...modal}
     >
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: SCRIMS[scheme] }}>
         <ThemeScope scheme={scheme}>
           <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1, zIndex: 1 }}>
-            {children}
+            <CoverBeneath value={setCovers}>{children}</CoverBeneath>
           </KeyboardAvoidingView>
           <Pressable
             accessible={false}
