@@ -1,14 +1,11 @@
 import { toVCard } from '@inyeon/contract';
 import { myCards } from './support/cardForm';
-import { button, expect, expectAccessible, test } from './support/fixtures';
+import { button, chooseFiles, expect, expectAccessible, test } from './support/fixtures';
 
 const totals = (page) => page.getByRole('status').filter({ hasText: '추가됨' });
 
-async function chooseFile(page, name, text) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, '.vcf 파일 고르기').click();
-  await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
-}
+const chooseFile = (page, name, text) =>
+  chooseFiles(button(page, '.vcf 파일 고르기'), { name, mimeType: 'text/plain', buffer: Buffer.from(text) });
 
 test('chosen contacts become private cards, through an interruption, and a duplicate is settled in the panel', async ({
   openPhone,

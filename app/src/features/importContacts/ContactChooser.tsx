@@ -1,5 +1,5 @@
-import { formatPhone, searchTerms, searchTextOf } from '@inyeon/contract';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { formatPhone } from '@inyeon/contract';
+import { useDeferredValue, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +12,7 @@ import { dotted, PersonRow } from '../../ui/PersonRow';
 import { SearchBox } from '../../ui/SearchBox';
 import { Text } from '../../ui/Text';
 import { toggled } from '../sharing/toggled';
+import { useContactSearch } from './useContactSearch';
 
 interface ContactChooserProps {
   contacts: PhoneContact[];
@@ -19,23 +20,11 @@ interface ContactChooserProps {
   onChange: (chosen: ReadonlySet<string>) => void;
 }
 
-/** Each contact's text is made at the first search, so that a large address book opens at once. */
-function searchIn(contacts: PhoneContact[]): (query: string) => PhoneContact[] {
-  const texts: string[] = [];
-  return (query) => {
-    const terms = searchTerms(query);
-    return contacts.filter((contact, place) =>
-      terms.every((term) => (texts[place] ??= searchTextOf(contact).full).includes(term)),
-    );
-  };
-}
-
 export function ContactChooser({ contacts, chosen, onChange }: ContactChooserProps): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
-  const search = useMemo(() => searchIn(contacts), [contacts]);
-  const shown = useMemo(() => search(query), [search, query]);
+  const shown = useContactSearch(contacts, query);
 
   return (
     <View className="flex-1">
