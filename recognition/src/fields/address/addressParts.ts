@@ -4,6 +4,7 @@ import {
   DISTRICT_WORDS,
   KOREAN_BUILDING,
   LATIN_BUILDING,
+  LATIN_ESTATE,
   LATIN_STREET,
   POSTCODE_SHAPES,
   PROVINCE,
@@ -21,7 +22,7 @@ const KOREAN: Record<AddressPart, RegExp> = {
   region: new RegExp(REGION),
   district: new RegExp(`${DISTRICT}|${PROVINCE} ?[가-힣]{1,4}[시군구]|(?:^| )[가-힣]{1,3}[시군구읍면] `),
   street:
-    /[가-힣\d][로길] ?(?:지하 ?)?\d+(?![\d,]*[년%만원세팀])|[가-힣]\d?[동리가] ?산? ?\d+(?:-\d|번지|$|[ ,(])|\d번지/,
+    /[가-힣\d][로길] ?(?:지하 ?)?\d+(?![\d,]*[년%만원세팀])|[가-힣]\d?[동리가] ?산? ?\d+(?:-\d|번지|$|[ ,(])|\d번지|사서함 ?\d/,
   unit: new RegExp(
     `(?<!제 ?[\\d-]*)\\d ?(?:층|호(?![점선])|F\\b)|\\b[A-Z\\d]+동|${KOREAN_BUILDING}(?![가-힣]{2})|\\([가-힣\\d]+[동가리][,.)]`,
   ),
@@ -32,6 +33,7 @@ const LATIN: Record<AddressPart, RegExp> = {
     [
       ...Object.values(POSTCODE_SHAPES).map(({ source }) => source),
       '(?<![\\d-])(?:\\d{5,6}|\\d{3}-\\d{3,4})(?![\\d-])|(?:^|[,-] ?)\\d{4}(?: ?[A-Z]{2})? [A-Z][^ ]+$',
+      '\\b[A-Z]{1,2}-\\d{4,5} [A-Z]|[a-z] ?- ?\\d{3} ?\\d{3}\\b',
     ].join('|'),
   ),
   region: new RegExp(`\\b(?:${COUNTRIES.map(({ places }) => places).join('|')})\\b|[都道府県省市]`, 'i'),
@@ -39,10 +41,12 @@ const LATIN: Record<AddressPart, RegExp> = {
   street: new RegExp(
     [
       `\\d.*[a-z].*\\b${LATIN_STREET}\\b|\\b${LATIN_STREET}\\b.*\\d|\\b(?:street|road|avenue)\\b`,
+      `\\b${LATIN_ESTATE}\\b|\\b(?:plot|lot|sector)\\b[^,]{0,6}\\d|[a-z] lane\\b|\\b\\d-\\d\\d?-\\d\\d?,? [a-z]{3}`,
+      `^${anyOf('one two three four five six seven eight nine ten')} .+ ${LATIN_STREET}\\b`,
       '- ?(?:ro|daero|gil|dong|ri|chome)\\b|[a-z]daero\\b',
       '(?:stra(?:ss|ß|b)e|str\\.?|weg|platz|allee|gasse|ring|damm|ufer|straat|laan|gracht|gatan) ?\\d',
       '\\d(?:丁目|号)',
-      '^\\d{1,4}[a-z]?,? [a-z]{3,} [a-z]{2}|^\\d{5} [a-z]{3,} [a-z]{3,}[,.] .* [a-z]{2}\\b|[a-z]{3}\\.? \\d{1,3}[a-z]?[, |·]+(?:[a-z]{1,2}-)?\\d{4,5} [a-z]',
+      '^\\d{1,4}[a-z]?,? [a-z]{3,} [a-z]{2}|^\\d{5} [a-z]{3,} [a-z]{3,}[,.] .* [a-z]{2}\\b|[a-z]{3}\\.? \\d{1,4} ?[a-z]?(?:-\\d+)?[, |·]+(?:[a-z]{1,2}-)?\\d{4,5} [a-z]',
     ].join('|'),
     'i',
   ),

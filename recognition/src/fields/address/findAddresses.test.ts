@@ -13,6 +13,14 @@ describe('findAddresses', () => {
     '12F, 273 Teheran-ro 68-gil, ¶ Gangnam-gu, ¶ Seoul 06291, Korea',
     'One Market Plaza, Suite 400 ¶ San Francisco, CA 94105',
     'Am Kirchberg 4, 89503 Heidenheim',
+    'Zum Hohen Feld 3 a ¶ D-49084 Osnabrück',
+    'De Run 4312 ¶ 5503 LN Veldhoven ¶ The Netherlands',
+    'Two Kendall Square ¶ Cambridge, Massachusetts 02139',
+    '4410 Route 9 South ¶ Freehold, NJ 07728',
+    'Unit 7, Severn Business Park ¶ Shrewsbury ¶ Shropshire SY1 4NU',
+    'The Old Dairy, Church Lane ¶ Little Tew ¶ Chipping Norton ¶ Oxfordshire ¶ OX7 4JE',
+    'Plot 18, MIDC, Bhosari, ¶ Nashik - 422 010',
+    '40 Hay St ¶ Subiaco WA 6008',
   ])('reads %s whole', (sketch) => expect(addressesOn(sketch)).toEqual([sketch.replaceAll(' ¶', '')]));
 
   it.each([
@@ -25,6 +33,16 @@ describe('findAddresses', () => {
   ])('takes only the address from %s', (sketch) =>
     expect(addressesOn(sketch)).toEqual(['서울 중구 세종대로 110']),
   );
+
+  it('does not take a numbered team for a street', () => {
+    expect(addressesOn('Sales Team 2 ¶ 1200 Main Street ¶ Dallas, TX 75202')).toEqual([
+      '1200 Main Street Dallas, TX 75202',
+    ]);
+  });
+
+  it('restores the thin letters of -gil', () => {
+    expect(addressesOn('7, Nonhyeon-ro 14beon-gi, Seoul')).toEqual(['7, Nonhyeon-ro 14beon-gil, Seoul']);
+  });
 
   it("keeps two offices apart, with the head office's first", () => {
     expect(addressesOn('공장 : 경남 김해시 분성로 15 ¶ B동 2층 ¶ 본사 : 서울 중구 을지로 1')).toEqual([

@@ -27,6 +27,12 @@ const OTHER_MATTER = new RegExp(`\\b${LATIN_TITLE}\\b|\\d:\\d\\d|계좌|등록�
 const BROKEN_OFF = /\([^)]*\n[^(]*\)|[로길동-]\n\d+\b|\d,\n[가-힣]\S*$/;
 /** Other matter that follows an address on its line. */
 const NOTICE_AFTER = /(?<= )\(?(?:사업자|등록번호|계좌|영업시간|대표 ?:)/g;
+/** A continental street need not say that it is one: the postcode on the next line does. */
+const NAME_AND_NUMBER = /^\p{Lu}[\p{sc=Latin} .'-]{3,} \d{1,4} ?[a-z]?(?:-\d+)?,?$/u;
+const POSTCODE_AND_TOWN = /^(?:[A-Z]{1,2}-)?\d{4,5} \p{Lu}\D+$/u;
+const TOWN = /^(?:\p{Lu}[\p{sc=Latin}.'-]+(?:,? |,?$)){1,4}$/u;
+/** A village, a town and a county. */
+const MOST_TOWN_LINES = 3;
 const PROVINCES = words(PROVINCE_WORDS);
 const PLACE_NAMES = [...PROVINCES, ...words(DISTRICT_WORDS)];
 const BEFORE_DISTRICT = new RegExp(`[가-힣]+(?= ${anyOf(DISTRICT_WORDS)})`, 'g');
@@ -56,7 +62,7 @@ function mayBeAddress({ text }: Piece): boolean {
 }
 
 function mayBegin(line: Piece): boolean {
-  if (!mayBeAddress(line)) return false;
+  if (!mayBeAddress(line)) return NAME_AND_NUMBER.test(line.text);
   const parts = addressParts(line.text);
   // Korean addresses run from the province down to the room, others from the room up.
   if (/[가-힣]{2}/.test(line.text))
@@ -68,6 +74,7 @@ function carriesOn(address: Piece[], line: Piece): boolean {
   const text = textOf(address);
   const [has, adds] = [addressParts(text), addressParts(line.text)];
   if (LABEL.test(line.text)) return false;
+  if (has.length === 0) return POSTCODE_AND_TOWN.test(line.text) && !adds.includes('street');
   if (BROKEN_OFF.test(`${text}\n${line.text}`)) return true;
   if (!mayBeAddress(line)) return false;
   if (!/[가-힣]{2}/.test(text) && /[a-z]{3}/i.test(text)) {
@@ -86,14 +93,30 @@ function addsOnlyDetail(parts: string[]): boolean {
   return !isWholeAddress && (parts.includes('unit') || parts.includes('postcode'));
 }
 
+/** Lines that hold only place names belong to an address if its postcode or country comes after them. */
+function throughTowns(address: Piece[], free: Piece[]): Piece[] {
+  const has = addressParts(textOf(address));
+  if (!has.includes('street') || has.includes('postcode')) return [];
+  const towns: Piece[] = [];
+  for (let last = address.at(-1); last && towns.length < MOST_TOWN_LINES;) {
+    last = continuations(last, free).find(({ text }) => TOWN.test(text) && !LABEL.test(text));
+    if (!last) break;
+    towns.push(last);
+    const end = continuations(last, free).find((line) => carriesOn(address, line));
+    if (end) return addressParts(end.text).includes('street') ? [] : [...towns, end];
+  }
+  return [];
+}
+
 function linesFrom(first: Piece, others: Piece[]): Piece[] {
   const address = [first];
   for (;;) {
     const free = others.filter((other) => !address.includes(other));
     const nearby = address.toReversed().flatMap((line) => continuations(line, free));
     const next = nearby.find((line) => carriesOn(address, line));
-    if (!next) return address;
-    address.push(next);
+    const following = next ? [next] : throughTowns(address, free);
+    if (following.length === 0) return address;
+    address.push(...following);
   }
 }
 
@@ -116,10 +139,9 @@ function withPlaceNames(line: Piece): Piece {
 }
 
 function repaired(line: Piece): Piece {
-  return repairLatinWords(
-    replaceIn(withPlaceNames(line), /(?<=\d)[충총증츰](?![가-힣])/g, () => '층'),
-    LATIN_ADDRESS_WORDS,
-  );
+  const withFloor = replaceIn(withPlaceNames(line), /(?<=\d)[충총증츰](?![가-힣])/g, () => '층');
+  const withGil = replaceIn(withFloor, /(?<=\d|beon)-g[iIl1]{1,2}\b/g, () => '-gil');
+  return repairLatinWords(withGil, LATIN_ADDRESS_WORDS);
 }
 
 function read([first, ...others]: [Piece, ...Piece[]]): { address: Finding; before: Piece } {

@@ -91,7 +91,7 @@ export const COUNTRIES = [
   country('RU', '7', 'Russia Moscow'),
   country('TR', '90', 'Turkey Türkiye Istanbul'),
   country('AE', '971', 'UAE U.A.E United_Arab_Emirates Dubai Abu_Dhabi'),
-  country('IN', '91', 'India Mumbai Delhi Bangalore Bengaluru Chennai'),
+  country('IN', '91', 'India Mumbai Delhi Bangalore Bengaluru Chennai Hyderabad Pune Kolkata Gurgaon Noida'),
   country('JP', '81', 'Japan Tokyo Osaka Yokohama Nagoya'),
   country('HK', '852', 'Hong_Kong Kowloon'),
   country('TW', '886', 'Taiwan Taipei'),
@@ -109,9 +109,17 @@ export const COUNTRIES = [
   country('ZA', '27', 'South_Africa Johannesburg Cape_Town'),
 ];
 
+const AMERICAN_STATE = anyOf(`
+  Alabama Alaska Arizona Arkansas California Colorado Connecticut Delaware Florida Georgia Hawaii Idaho Illinois Indiana Iowa
+  Kansas Kentucky Louisiana Maine Maryland Massachusetts Michigan Minnesota Mississippi Missouri Montana Nebraska Nevada
+  New_Hampshire New_Jersey New_Mexico New_York Carolina Dakota Ohio Oklahoma Oregon Pennsylvania Rhode_Island Tennessee Texas
+  Utah Vermont Virginia Washington Wisconsin Wyoming D.C
+`);
+
 /** Postcodes whose shape alone tells the country. */
 export const POSTCODE_SHAPES: Partial<Record<CountryCode, RegExp>> = {
-  US: /(?:\b[A-Z]{2}|, ?[A-Z][A-Za-z])[., ]{0,2}\d{5}(?:-\d{4})?\b/,
+  US: new RegExp(`(?:\\b[A-Z]{2}|, ?[A-Z][A-Za-z]|${AMERICAN_STATE})[., ]{0,2}\\d{5}(?:-\\d{4})?\\b`),
+  AU: /\b(?:NSW|VIC|QLD|WA|SA|TAS|ACT|NT),? ?\d{4}\b/,
   GB: /\b[A-Z]{1,2}\d[A-Z\d]? ?[\dO][A-Z]{2}\b/,
   CA: /\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/,
 };
@@ -119,10 +127,15 @@ export const POSTCODE_SHAPES: Partial<Record<CountryCode, RegExp>> = {
 export const LATIN_STREET = anyOf(`
   street st road rd avenue ave boulevard blvd lane ln drive dr way parkway pkwy highway hwy place pl square sq court ct
   crescent terrace quay close circle broadway rue via calle avenida jalan jl box postfach
+  route freeway expressway turnpike pike trail loop mews wharf gardens parade esplanade marg nagar soi viale piazza rua chemin
 `);
 export const LATIN_BUILDING = anyOf(
   'floor fl suite ste room rm unit level building bldg tower towers plaza house block',
 );
+/** Sites that stand in for a street. */
+export const LATIN_ESTATE = `${anyOf('industrial business science technology tech trading office retail free')} ${anyOf(
+  'park estate zone area complex',
+)}`;
 export const KOREAN_BUILDING = anyOf(
-  '빌딩 타워 프라자 플라자 지식산업센터 오피스텔 상가 아파트 밸리 회관 스퀘어 단지 캠퍼스 시티 타운 파크 본관 별관 신관 청사 비즈센터 보육센터 벤처관 공학관 연구관 협력관 B/D',
+  '빌딩 타워 프라자 플라자 지식산업센터 오피스텔 상가 아파트 밸리 회관 스퀘어 단지 캠퍼스 시티 타운 파크 본관 별관 신관 청사 비즈센터 보육센터 벤처관 공학관 연구관 협력관 캐슬 폴리스 팰리스 B/D',
 );
