@@ -1,5 +1,6 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { deviceFileName } from './deviceFileName';
 import type { Transport } from './transport';
 
 const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
@@ -20,7 +21,7 @@ export const deviceTransport: Transport = {
     }),
 
   save(name, mimeType) {
-    const file = new File(downloads(), name.replace(/[\\/:*?"<>|%#]|^\./g, '_'));
+    const file = new File(downloads(), deviceFileName(name));
     file.create({ intermediates: true, overwrite: true });
     const handle = file.open();
     return {
