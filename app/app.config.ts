@@ -47,6 +47,8 @@ const config: ExpoConfig = {
   android: {
     package: identifier,
     allowBackup: false,
+    // Expo's template asks for it in every build.
+    blockedPermissions: callerCard ? [] : ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: `${artwork}/adaptive-icon.png`,
       monochromeImage: `${artwork}/adaptive-icon.png`,
