@@ -1,7 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { onAndroidBack } from '../../navigation/onAndroidBack';
 import { PageTitle } from '../../navigation/PageTitle';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
@@ -33,6 +35,7 @@ export function EntryScreen({
   const { t } = useTranslation();
   // The checklist makes way, so that the button stays above the keyboard.
   const typing = useKeyboardOpen();
+  useEffect(() => onBack && onAndroidBack(onBack), [onBack]);
   return (
     <Screen className="items-center justify-center">
       <PageTitle title={t('entry.title')} />
