@@ -1,8 +1,10 @@
 import { clsx } from 'clsx';
 import { createContext, use } from 'react';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStripsHeight } from './StripAbove';
+import { useFieldInSight } from './useFieldInSight';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /** True inside the tabs, whose bar already clears the home indicator. */
@@ -28,7 +30,6 @@ interface ScreenProps {
   scroll?: boolean;
   /** Uses the whole of a wide window, as a table does. */
   fullWidth?: boolean;
-  scrollRef?: Ref<ScrollView>;
   onRefresh?: () => Promise<unknown>;
   /** For the content, in place of the usual 20 between sections. */
   className?: string;
@@ -40,24 +41,25 @@ export function Screen({
   footer,
   scroll = true,
   fullWidth = false,
-  scrollRef,
   onRefresh,
   className,
   children,
 }: ScreenProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
+  const stripsHeight = useStripsHeight();
+  const fieldInSight = useFieldInSight();
   return (
     <FullWidth value={fullWidth}>
       <View
         className="flex-1 bg-canvas"
         style={{ paddingTop: top, paddingBottom: use(AboveDock) ? 0 : bottom }}
       >
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={stripsHeight} style={{ flex: 1 }}>
           {!!header && <Column>{header}</Column>}
           {scroll ? (
             <ScrollView
-              ref={scrollRef}
+              {...fieldInSight}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}

@@ -1,9 +1,10 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, useState } from 'react';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeScope, useScheme } from '../../theme/ThemeScope';
 import { SCRIMS } from '../../theme/tokens';
+import { OverStrips } from '../StripAbove';
 
 interface LayerProps {
   label: string;
@@ -27,6 +28,11 @@ export function Layer({ label, visible = true, onClose, children, ...modal }: La
     return () => coverBeneath?.((count) => count - 1);
   }, [visible, coverBeneath]);
 
+  // A keyboard that is already up would cover the layer, which hears only of one that opens later.
+  useLayoutEffect(() => {
+    if (visible && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [visible]);
+
   return (
     <Modal
       transparent
@@ -42,7 +48,9 @@ export function Layer({ label, visible = true, onClose, children, ...modal }: La
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: SCRIMS[scheme] }}>
         <ThemeScope scheme={scheme}>
           <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1, zIndex: 1 }}>
-            <CoverBeneath value={setCovers}>{children}</CoverBeneath>
+            <CoverBeneath value={setCovers}>
+              <OverStrips>{children}</OverStrips>
+            </CoverBeneath>
           </KeyboardAvoidingView>
           <Pressable
             accessible={false}

@@ -29,6 +29,8 @@ interface Overlays {
 export const createOverlayStore = (): StoreApi<Overlays> =>
   createStore<Overlays>(() => ({ snack: null, question: null, layers: [] }));
 
+export const isSheetOpen = (store: StoreApi<Overlays>): boolean => store.getState().layers.length > 1;
+
 export const OverlayContext = createContext<StoreApi<Overlays> | null>(null);
 
 export const useOverlayStore = (): StoreApi<Overlays> => provided(use(OverlayContext));
