@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '../i18n/numbers';
+import { useIsWide } from '../theme/useLayout';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -16,6 +17,7 @@ export function BookTabs<Value extends string>({
   value,
   onChange,
 }: BookTabsProps<Value>): ReactNode {
+  const wide = useIsWide();
   return (
     <View role="tablist" className="flex-row border-b border-rule">
       {options.map((option) => {
@@ -28,7 +30,8 @@ export function BookTabs<Value extends string>({
             feel="tab"
             onPress={() => onChange(option.value)}
             className={clsx(
-              '-mb-px min-h-11 grow basis-0 flex-row flex-wrap content-center items-center justify-center gap-x-1.5 border-b-2 wide:grow-0 wide:basis-auto wide:px-5',
+              '-mb-px min-h-11 flex-row flex-wrap content-center items-center justify-center gap-x-1.5 border-b-2',
+              wide ? 'px-5' : 'grow basis-0',
               current ? 'border-fg' : 'border-transparent',
             )}
           >
