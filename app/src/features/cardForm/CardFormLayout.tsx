@@ -6,7 +6,7 @@ import { ScrollView, TextInput, View } from 'react-native';
 import type { PictureProps } from '../../ui/Picture';
 import { Screen } from '../../ui/Screen';
 import { CardPhoto } from '../cardImage/CardPhoto';
-import { useKeyboardShown } from './useKeyboardShown';
+import { useKeyboardOpen } from '../../ui/useKeyboardOpen';
 
 const LABEL_HEIGHT = 28;
 
@@ -24,11 +24,11 @@ interface CardFormLayoutProps {
 export function CardFormLayout({ header, photo, footer, page, children }: CardFormLayoutProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const keyboardShown = useKeyboardShown();
+  const keyboardOpen = useKeyboardOpen();
 
   // The system scrolls to a field when it is focused, which is before the keyboard has taken its room.
   function revealFocusedField(): void {
-    if (!keyboardShown || !content.current) return;
+    if (!keyboardOpen || !content.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top) =>
       scroller.current?.scrollTo({ y: top - LABEL_HEIGHT }),
     );
@@ -47,7 +47,7 @@ export function CardFormLayout({ header, photo, footer, page, children }: CardFo
           {...photo}
           className={clsx(
             'wide:aspect-[3/2] wide:h-auto wide:flex-1 wide:self-start',
-            keyboardShown ? 'h-24' : 'h-[136px]',
+            keyboardOpen ? 'h-24' : 'h-[136px]',
           )}
         />
       )}

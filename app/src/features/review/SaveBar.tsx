@@ -5,7 +5,7 @@ import { Button } from '../../ui/Button';
 import { Switch } from '../../ui/Switch';
 import { Text } from '../../ui/Text';
 import { TextLink } from '../../ui/TextLink';
-import { useKeyboardShown } from '../cardForm/useKeyboardShown';
+import { useKeyboardOpen } from '../../ui/useKeyboardOpen';
 import { useContactsAccess } from '../contacts/useContactsAccess';
 import { ShareSelector } from '../sharing/ShareSelector';
 import type { SaveFlow } from './useSaveFlow';
@@ -20,7 +20,7 @@ export function SaveBar({ flow, label }: { flow: SaveFlow; label: string }): Rea
       <View className="gap-1 wide:flex-row wide:flex-wrap wide:items-center wide:justify-end wide:gap-x-4">
         <View
           className={
-            useKeyboardShown()
+            useKeyboardOpen()
               ? 'hidden'
               : 'gap-1 wide:grow wide:flex-row wide:flex-wrap wide:items-center wide:gap-x-4 wide:shrink'
           }
