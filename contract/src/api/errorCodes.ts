@@ -48,8 +48,6 @@ export const ERRORS = {
   duplicate: [409, 'The company already has a card for this person'],
   name_required: [400, 'A card needs a name or a company'],
   not_owner: [403, "Only the card's owner may do this"],
-  no_team: [422, 'You are not in a team'],
-  no_lead: [422, 'Your team has no lead'],
   already_decided: [409, 'This request has already been answered'],
   not_a_vcard: [415, 'The file holds no vCard contacts'],
   too_many_contacts: [413, `An import may hold ${LIMITS.importContacts} contacts at most`],

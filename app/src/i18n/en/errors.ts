@@ -72,8 +72,6 @@ export const errors: Messages['errors'] = {
   },
   name_required: { title: 'A card needs a name or a company', hint: 'Enter at least one of them.' },
   not_owner: { title: 'Only the card’s owner can do this', hint: 'Ask the colleague who saved it.' },
-  no_team: { title: 'You are not in a team', hint: 'Share another way, or ask an admin to put you in one.' },
-  no_lead: { title: 'Your team has no lead', hint: 'Share another way, or ask an admin to name one.' },
   already_decided: { title: 'This request is already answered', hint: 'See the list for the outcome.' },
   not_a_vcard: {
     title: 'The file holds no contacts',

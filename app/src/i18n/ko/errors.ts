@@ -75,14 +75,6 @@ export const errors = {
   },
   name_required: { title: '이름이나 회사가 필요해요', hint: '둘 중 하나는 입력해 주세요.' },
   not_owner: { title: '등록한 사람만 할 수 있어요', hint: '명함을 등록한 동료에게 요청해 주세요.' },
-  no_team: {
-    title: '소속된 팀이 없어요',
-    hint: '다른 공유 범위를 고르거나 관리자에게 팀 배정을 요청해 주세요.',
-  },
-  no_lead: {
-    title: '팀장이 없는 팀이에요',
-    hint: '다른 공유 범위를 고르거나 관리자에게 팀장 지정을 요청해 주세요.',
-  },
   already_decided: { title: '이미 처리된 요청이에요', hint: '목록에서 결과를 확인해 주세요.' },
   not_a_vcard: { title: '파일에 연락처가 없어요', hint: '연락처 앱에서 내보낸 .vcf 파일을 골라 주세요.' },
   too_many_contacts: {

@@ -90,13 +90,13 @@ describe('a submitted task', () => {
 
   test('is left queued when the server is slow, and a late refusal needs attention', async () => {
     const device = createDevice(
-      () => new Promise((_, reject) => setTimeout(reject, MINUTE, new ApiError('no_team'))),
+      () => new Promise((_, reject) => setTimeout(reject, MINUTE, new ApiError('not_owner'))),
     );
     const outcome = device.outbox.submit(save());
     await vi.advanceTimersByTimeAsync(MINUTE);
     expect(await outcome).toEqual({ status: 'queued' });
     device.restart();
-    expect(device.state().items).toMatchObject([{ refusal: { code: 'no_team' } }]);
+    expect(device.state().items).toMatchObject([{ refusal: { code: 'not_owner' } }]);
   });
 
   test('is neither accepted nor sent when the device cannot keep it', async () => {
