@@ -28,6 +28,9 @@ export function proven<Identity>(identity: Identity | undefined): Identity {
 
 /** Identifies the caller, and refuses one whom the route's declared access does not cover. */
 export async function admit(db: Database, request: Request, access: Access): Promise<Caller> {
+  // SameSite stops neither a form that signs a browser in as someone else, nor a page on a sibling subdomain.
+  if (request.method === 'POST' && ['cross-site', 'same-site'].includes(request.get('sec-fetch-site') ?? ''))
+    throw new ApiError('forbidden', { message: "Another site's page may not call this API" });
   if (access === 'anyone') return {};
   if (access === 'apiKey') {
     const apiKey = await findApiKey(db, bearerOf(request) ?? '');

@@ -116,3 +116,13 @@ test('a browser gets an HttpOnly, SameSite cookie, which signing out ends', asyn
   await request('/auth/session', { method: 'DELETE', headers });
   expect((await request('/me', { headers })).status).toBe(401);
 });
+
+test("another site's form cannot sign a browser in", async () => {
+  const phone = newPhone();
+  const body = JSON.stringify({ phone, code: (await codeFor(phone)).code });
+  const statusFrom = async (site) =>
+    (await request('/auth/verify', { method: 'POST', body, headers: { 'sec-fetch-site': site } })).status;
+  expect(await statusFrom('cross-site')).toBe(403);
+  expect(await statusFrom('same-site')).toBe(403);
+  expect(await statusFrom('same-origin')).toBe(200);
+});
