@@ -2,8 +2,8 @@ import { ApiError, CONTACT_FIELDS, correctContact, searchTextOf } from '@inyeon/
 import type { Contact, ContactFields, MyCard } from '@inyeon/contract';
 import { eq } from 'drizzle-orm';
 import { companies, teams, users } from '../company/tables';
-import type { Queries } from '../db/database';
-import { found } from '../db/queries';
+import type { Database, Queries } from '../db/database';
+import { exclusively, found } from '../db/queries';
 import type { Session } from '../entry/sessions';
 import { myCards } from './tables';
 
@@ -34,25 +34,27 @@ function corrected(typed: ContactFields): ContactFields {
   return fields;
 }
 
-export async function editMyCard(
-  db: Queries,
+export function editMyCard(
+  db: Database,
   session: Session,
   userId: string,
   changes: ContactFields & { publicSearchable?: boolean },
 ): Promise<MyCard> {
-  const { userId: _, publicSearchable: wasSearchable, ...before } = await findMyCard(db, session, userId);
-  const after = { ...before, ...corrected(changes) };
-  const contact: Contact = { ...after, name: after.name ?? '', companyName: after.companyName ?? '' };
-  if (!contact.name && !contact.companyName) throw new ApiError('name_required');
+  return exclusively(db, userId, async (tx) => {
+    const { userId: _, publicSearchable: wasSearchable, ...before } = await findMyCard(tx, session, userId);
+    const after = { ...before, ...corrected(changes) };
+    const contact: Contact = { ...after, name: after.name ?? '', companyName: after.companyName ?? '' };
+    if (!contact.name && !contact.companyName) throw new ApiError('name_required');
 
-  const row = {
-    contact,
-    publicSearchable: changes.publicSearchable ?? wasSearchable,
-    searchText: searchTextOf(contact).open,
-  };
-  await db
-    .insert(myCards)
-    .values({ userId, accountId: session.accountId, ...row })
-    .onConflictDoUpdate({ target: myCards.userId, set: row });
-  return { ...contact, userId, publicSearchable: row.publicSearchable };
+    const row = {
+      contact,
+      publicSearchable: changes.publicSearchable ?? wasSearchable,
+      searchText: searchTextOf(contact).open,
+    };
+    await tx
+      .insert(myCards)
+      .values({ userId, accountId: session.accountId, ...row })
+      .onConflictDoUpdate({ target: myCards.userId, set: row });
+    return { ...contact, userId, publicSearchable: row.publicSearchable };
+  });
 }

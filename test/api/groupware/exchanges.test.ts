@@ -106,3 +106,10 @@ test('deleting the account erases my card and my requests', async () => {
   expect(await server.db.$count(myCards, eq(myCards.userId, asker.id))).toBe(0);
   expect((await asked.api.exchanges.list({})).items).toEqual([]);
 });
+
+test('changes to my card that arrive together are all kept', async () => {
+  const { asked } = await twoStrangers('오하람');
+  const changes = [{ publicSearchable: false }, { title: '부장' }, { dept: '구매팀' }, {}];
+  await Promise.all(changes.map((change) => asked.api.myCard.edit(change)));
+  expect(await asked.api.myCard.get()).toMatchObject(Object.assign({}, ...changes));
+});
