@@ -5,7 +5,7 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { users } from '../company/tables';
 import type { UserRow } from '../company/tables';
-import type { Queries } from '../db/database';
+import type { Database, Queries } from '../db/database';
 import { pageByTime } from '../db/paging';
 import { found } from '../db/queries';
 import { signedFor } from './authorship';
@@ -50,13 +50,19 @@ export async function listComments(
 }
 
 export async function addComment(
-  db: Queries,
+  db: Database,
   author: UserRow,
   { id = randomUUID(), postId, body }: NewComment,
 ): Promise<Comment> {
   await findSummary(db, author, postId);
-  await db.insert(comments).values({ id, postId, body, authorId: author.id }).onConflictDoNothing();
-  return found(await selectComments(db, author, and(eq(comments.id, id), eq(comments.authorId, author.id))));
+  return db.transaction(async (tx) => {
+    // The author may be deleting the post at this moment.
+    found(await tx.select({ id: posts.id }).from(posts).where(eq(posts.id, postId)).for('key share'));
+    await tx.insert(comments).values({ id, postId, body, authorId: author.id }).onConflictDoNothing();
+    return found(
+      await selectComments(tx, author, and(eq(comments.id, id), eq(comments.authorId, author.id))),
+    );
+  });
 }
 
 export async function deleteComment(db: Queries, reader: UserRow, id: string): Promise<void> {

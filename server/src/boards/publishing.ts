@@ -8,7 +8,7 @@ import type { UserRow } from '../company/tables';
 import { NOW } from '../db/columns';
 import type { Transaction } from '../db/database';
 import { exclusively, found } from '../db/queries';
-import { requireOwnUploads } from '../media/library';
+import { findOwnUploads, requireOwnUploads } from '../media/library';
 import type { Services } from '../services';
 import { anonymousCopies } from './anonymousImages';
 import { boards, postAttachments, postReaders, posts } from './tables';
@@ -24,6 +24,8 @@ async function addReaders(tx: Transaction, postId: string, userIds: string[]): P
 export async function publishPost(services: Services, author: UserRow, post: NewPost): Promise<string> {
   const { db } = services;
   const { companyId } = author;
+  if (post.id && (await db.$count(posts, eq(posts.id, post.id))) > 0) return post.id;
+
   const board = found(
     await db
       .select()
@@ -37,8 +39,9 @@ export async function publishPost(services: Services, author: UserRow, post: New
     });
   if (anonymous && post.cardIds.length > 0) throw new ApiError('images_only');
 
-  const uploads = await requireOwnUploads(db, author, post.attachmentKeys);
-  const files = anonymous ? await anonymousCopies(services, author, uploads) : uploads;
+  const copies =
+    anonymous &&
+    (await anonymousCopies(services, author, await findOwnUploads(db, author, post.attachmentKeys)));
 
   return exclusively(db, companyId, async (tx) => {
     // Under the lock each post is later than all before it, so polling by time follows commit order.
@@ -52,6 +55,7 @@ export async function publishPost(services: Services, author: UserRow, post: New
 
     const recipientIds = await activeColleagues(tx, author, post.recipientIds);
     await addReaders(tx, created.id, [author.id, ...recipientIds]);
+    const files = copies || (await requireOwnUploads(tx, author, post.attachmentKeys));
     if (files.length > 0)
       await tx
         .insert(postAttachments)

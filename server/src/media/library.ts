@@ -4,12 +4,15 @@ import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../db/database';
 import { found, isAnyOf } from '../db/queries';
 import type { Upload } from '../http/upload';
-import type { Services } from '../services';
+import type { FileStore } from './fileStore';
 import type { ImageFacts } from './inspectImage';
 import { media } from './tables';
 import type { MediaRow } from './tables';
 
-type Storage = Pick<Services, 'db' | 'files'>;
+interface Storage {
+  db: Queries;
+  files: FileStore;
+}
 
 interface Uploader {
   id: string;
@@ -69,23 +72,30 @@ export async function eraseMedia({ db, files }: Storage, keys: string[]): Promis
   await db.delete(media).where(isAnyOf(media.key, keys));
 }
 
-/** Marks these files as attached and gives them in order. Only its uploader may attach a file to anything. */
-export async function requireOwnUploads(
-  db: Queries,
-  uploader: Uploader,
-  keys: string[],
-): Promise<MediaRow[]> {
+/** These files in order, which the sweep then passes over until the transaction ends. */
+export async function findOwnUploads(db: Queries, uploader: Uploader, keys: string[]): Promise<MediaRow[]> {
   const rows = await db
-    .update(media)
-    .set({ attached: true })
+    .select()
+    .from(media)
     .where(and(isAnyOf(media.key, keys), eq(media.uploadedBy, uploader.id)))
-    .returning();
+    .for('update');
   const byKey = new Map(rows.map((row) => [row.key, row]));
   return keys.map((key) => {
     const row = byKey.get(key);
     if (!row) throw new ApiError('not_found', { message: 'You have uploaded no file with this key' });
     return row;
   });
+}
+
+/** Marks these files as attached and gives them in order. Only its uploader may attach a file to anything. */
+export async function requireOwnUploads(
+  db: Queries,
+  uploader: Uploader,
+  keys: string[],
+): Promise<MediaRow[]> {
+  const rows = await findOwnUploads(db, uploader, keys);
+  await db.update(media).set({ attached: true }).where(isAnyOf(media.key, keys));
+  return rows;
 }
 
 export function toMediaFile({ key, name, sizeBytes, imageType }: MediaRow): MediaFile {

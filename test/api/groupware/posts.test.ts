@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { eraseMedia } from '@inyeon/server/media/library';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { addCompany, addOffice, addPerson } from '../../support/people';
+import { blankPhoto } from '../../support/sampleCards';
 import { suiteServer } from '../suiteServer';
 
 const server = await suiteServer();
@@ -206,4 +208,22 @@ describe('the anonymous board', () => {
       code: 'invalid_input',
     });
   });
+});
+
+test("a refused post leaves its files open to the author's draft", async () => {
+  const { member } = await addOffice(server);
+  const key = await store(member, '견적', '견적서.txt');
+  await expect(publish(member, [{ id: randomUUID() }], { attachmentKeys: [key] })).rejects.toMatchObject(
+    MISSING,
+  );
+  expect(await (await member.request(`/media/${key}`)).text()).toBe('견적');
+});
+
+test('an anonymous post sent again gives the first result, even once its original photo is erased', async () => {
+  const { member, teammate } = await addOffice(server);
+  const attachmentKeys = [await store(member, await blankPhoto(), 'photo.jpg')];
+  const post = { id: randomUUID(), kind: 'anonymous', attachmentKeys };
+  const first = await publish(member, [teammate], post);
+  await eraseMedia(server.services, attachmentKeys);
+  expect(await publish(member, [teammate], post)).toEqual(first);
 });
