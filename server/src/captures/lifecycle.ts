@@ -22,6 +22,7 @@ interface NewCapture {
 }
 
 const FINISHED = { finishedAt: NOW, leaseUntil: null };
+export const DISCARDED = { state: 'discarded', ...FINISHED } as const;
 
 const mine = (member: UserRow, id: string): SQL | undefined =>
   and(eq(captures.id, id), eq(captures.userId, member.id));
@@ -126,7 +127,7 @@ export async function discardCapture(db: Database, member: UserRow, id: string):
   found(await db.select({ id: captures.id }).from(captures).where(mine(member, id)));
   await db
     .update(captures)
-    .set({ state: 'discarded', ...FINISHED })
+    .set(DISCARDED)
     .where(and(mine(member, id), isNull(captures.finishedAt)));
 }
 

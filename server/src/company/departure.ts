@@ -1,8 +1,9 @@
 import { ADMIN_ROLES, ApiError } from '@inyeon/contract';
+import type { Company } from '@inyeon/contract';
 import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { NOW } from '../db/columns';
-import type { Transaction } from '../db/database';
+import type { Queries, Transaction } from '../db/database';
 import { isAnyOf } from '../db/queries';
 import { companies, teams, users } from './tables';
 
@@ -27,6 +28,13 @@ async function markLeft(tx: Transaction, who: SQL | undefined): Promise<void> {
 /** Ends a membership, with its seats in affiliates. The row stays as the owner of its cards. */
 export function leaveCompany(tx: Transaction, userId: string): Promise<void> {
   return markLeft(tx, or(eq(users.id, userId), eq(users.homeUserId, userId)));
+}
+
+export function affiliatesOf(db: Queries, companyId: string): Promise<Company[]> {
+  return db
+    .select()
+    .from(companies)
+    .where(and(eq(companies.parentId, companyId), isNull(companies.closedAt)));
 }
 
 /** Frees the business number and everyone in the company. Its data is erased 30 days later. */

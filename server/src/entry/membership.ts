@@ -1,11 +1,10 @@
 import { ApiError } from '@inyeon/contract';
 import type { JoinRequest, Me } from '@inyeon/contract';
-import { and, eq, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { createCompany } from '../company/createCompany';
-import { closeCompany, hasActiveStaff, leaveCompany, requireActiveAdmin } from '../company/departure';
-import { accounts, companies, teams, users } from '../company/tables';
+import { companies, teams, users } from '../company/tables';
 import type { UserRow } from '../company/tables';
-import type { Database, Queries, Transaction } from '../db/database';
+import type { Queries } from '../db/database';
 import { exclusively, found } from '../db/queries';
 import { HOUR } from '../http/throttle';
 import type { Quota } from '../http/throttle';
@@ -72,68 +71,41 @@ export async function verifyBusiness(
   return bizNo;
 }
 
+/** A repeated request gives the first result. */
+async function requireMemberOf(db: Queries, user: UserRow, bizNo: string): Promise<UserRow> {
+  if ((await findOpenCompany(db, bizNo))?.id !== user.companyId) throw new ApiError('already_joined');
+  return user;
+}
+
 export async function joinCompany(
   services: Services,
   session: Session,
   request: JoinRequest,
 ): Promise<UserRow> {
-  if (session.homeUser) {
-    const company = await findOpenCompany(services.db, requireBizNo(request.bizNo));
-    if (company?.id !== session.homeUser.companyId) throw new ApiError('already_joined');
-    return session.homeUser;
-  }
+  const { db } = services;
+  if (session.homeUser) return requireMemberOf(db, session.homeUser, requireBizNo(request.bizNo));
   const bizNo = await verifyBusiness(services, session, request.bizNo);
 
-  return exclusively(services.db, bizNo, async (tx) => {
+  // The company's own lock keeps an applicant out of one that is being closed.
+  const known = await findOpenCompany(db, bizNo);
+  return exclusively(db, [bizNo, session.accountId, ...(known ? [known.id] : [])], async (tx) => {
+    const [joined] = await tx.select().from(users).where(eq(users.authUid, session.accountId));
+    if (joined) return requireMemberOf(tx, joined, bizNo);
+
     const existing = await findOpenCompany(tx, bizNo);
     const company =
       existing ?? (await createCompany(tx, { bizNo, name: request.companyName || request.name }));
-    const [user] = await tx
-      .insert(users)
-      .values({
-        authUid: session.accountId,
-        companyId: company.id,
-        name: request.name,
-        phone: session.phone,
-        ...(!existing && { role: 'admin', status: 'active' }),
-      })
-      .onConflictDoNothing()
-      .returning();
-    if (!user) throw new ApiError('already_joined');
-    return user;
-  });
-}
-
-export async function leaveUnlessActive(db: Database, { homeUser }: Session): Promise<void> {
-  if (!homeUser) return;
-  await exclusively(db, homeUser.companyId, async (tx) => {
-    const { status } = found(await tx.select().from(users).where(eq(users.id, homeUser.id)));
-    if (status === 'active')
-      throw new ApiError('forbidden', { message: 'Active staff leave by deleting their account' });
-    await leaveCompany(tx, homeUser.id);
-  });
-}
-
-async function leaveEveryCompany(tx: Transaction, userId: string, mayClose: boolean): Promise<void> {
-  const memberships = await tx
-    .select()
-    .from(users)
-    .where(and(or(eq(users.id, userId), eq(users.homeUserId, userId)), eq(users.status, 'active')));
-  await leaveCompany(tx, userId);
-  for (const { companyId } of memberships) {
-    if (await hasActiveStaff(tx, companyId)) await requireActiveAdmin(tx, companyId);
-    else if (mayClose) await closeCompany(tx, companyId);
-    else throw new ApiError('last_user');
-  }
-}
-
-export async function deleteAccount(
-  db: Database,
-  { accountId, homeUser }: Session,
-  mayClose: boolean,
-): Promise<void> {
-  await exclusively(db, homeUser?.companyId ?? accountId, async (tx) => {
-    if (homeUser) await leaveEveryCompany(tx, homeUser.id, mayClose);
-    await tx.delete(accounts).where(eq(accounts.id, accountId));
+    return found(
+      await tx
+        .insert(users)
+        .values({
+          authUid: session.accountId,
+          companyId: company.id,
+          name: request.name,
+          phone: session.phone,
+          ...(!existing && { role: 'admin', status: 'active' }),
+        })
+        .returning(),
+    );
   });
 }

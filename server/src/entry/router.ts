@@ -1,6 +1,7 @@
 import { clearSessionCookie, renewSessionCookie, setSessionCookie } from '../http/credentials';
 import { asAnyone, asVerified } from '../http/procedures';
-import { deleteAccount, describeMe, isNewBusiness, joinCompany, leaveUnlessActive } from './membership';
+import { deleteAccount, leaveUnlessActive } from './leaving';
+import { describeMe, isNewBusiness, joinCompany } from './membership';
 import { redeemCode, sendCode } from './phoneCodes';
 import { endSession, openSession } from './sessions';
 

@@ -1,11 +1,14 @@
+import { captures } from '@inyeon/server/captures/tables';
 import { accounts, companies, users } from '@inyeon/server/company/tables';
 import { daysAgo } from '@inyeon/server/db/queries';
+import { findOpenCompany } from '@inyeon/server/entry/membership';
 import { openSession } from '@inyeon/server/entry/sessions';
 import { keepHouse } from '@inyeon/server/housekeeping';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { connect } from '../../support/client';
-import { addCompany, addOffice, addPerson } from '../../support/people';
+import { addCompany, addOffice, addPerson, newBizNo } from '../../support/people';
+import { blankPhoto } from '../../support/sampleCards';
 import { suiteServer } from '../suiteServer';
 
 const server = await suiteServer();
@@ -50,4 +53,26 @@ test('the last user closes the company after confirming, and it is erased 30 day
     await keepHouse(server.services);
     expect(await db.$count(users, eq(users.companyId, company.id))).toBe(remaining);
   }
+});
+
+test('an affiliate without staff outlives the admin who made it, and closes with its headquarters', async () => {
+  const { admin: founder, company } = await addCompany(server);
+  await founder.api.users.change({ id: founder.id, role: 'hqAdmin' });
+  const successor = await addPerson(server, company.id, { role: 'hqAdmin' });
+  const { id, bizNo } = await founder.api.group.createAffiliate({ bizNo: newBizNo(), name: '누리봄로지스' });
+
+  await founder.api.me.delete({ closeCompany: true });
+  expect(await findOpenCompany(db, bizNo)).toMatchObject({ id });
+  await successor.api.me.delete({ closeCompany: true });
+  expect(await findOpenCompany(db, bizNo)).toBeUndefined();
+});
+
+test("the captures that a departed user never finished are discarded, and a colleague's are not", async () => {
+  const { member, teammate } = await addOffice(server);
+  for (const person of [member, teammate]) await person.upload('/captures', { image: await blankPhoto() });
+  await member.api.me.delete();
+  await keepHouse(server.services);
+  const capturesOf = ({ id }) => db.select().from(captures).where(eq(captures.userId, id));
+  expect(await capturesOf(member)).toMatchObject([{ state: 'discarded', finishedAt: expect.any(String) }]);
+  expect(await capturesOf(teammate)).toMatchObject([{ state: 'queued' }]);
 });

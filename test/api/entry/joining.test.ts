@@ -81,6 +81,12 @@ test('of many who register one number at once, one becomes admin and the rest wa
   expect(joined.map((me) => me.user.status).sort()).toEqual(['active', ...Array(7).fill('pending')]);
 });
 
+test('a request to join that is sent twice at once gets the same answer twice', async () => {
+  const [api, request] = [await signIn(), { bizNo: newBizNo(), name: '김하늘' }];
+  const [first, second] = await Promise.all([api.membership.join(request), api.membership.join(request)]);
+  expect(second).toEqual(first);
+});
+
 test('a pending user sees no company data', async () => {
   const { company } = await addCompany(server, { introText: '사내 소개', pointsPerNewCard: 10 });
   const api = await signIn();
