@@ -80,7 +80,7 @@ export function Sheet({
           {content}
         </BottomFrame>
       )}
-      <OverlayOutlet />
+      <OverlayOutlet closing={!open} />
     </Layer>
   );
 }

@@ -5,8 +5,11 @@ import { ConfirmDialog } from './ConfirmDialog';
 import { useOverlayStore } from './overlayStore';
 import { Snack } from './Snack';
 
-/** Shows the current snack and question, if its layer is the uppermost. */
-export function OverlayOutlet(): ReactNode {
+/**
+ * Shows the current snack and question, if its layer is the uppermost.
+ * A question waits until a `closing` sheet has gone: iOS would dismiss the question and leave the sheet.
+ */
+export function OverlayOutlet({ closing }: { closing?: boolean }): ReactNode {
   const id = useId();
   const store = useOverlayStore();
   const { snack, question, layers } = useStore(store);
@@ -20,7 +23,7 @@ export function OverlayOutlet(): ReactNode {
   return (
     <>
       {snack && <Snack message={snack} />}
-      {question && <ConfirmDialog {...question} />}
+      {question && !closing && <ConfirmDialog {...question} />}
     </>
   );
 }
