@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
 import { createContext, use } from 'react';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PageScroller } from './PageScroller';
 import { useStripsHeight } from './StripAbove';
-import { useFieldInSight } from './useFieldInSight';
 import { usePullToRefresh } from './usePullToRefresh';
 
 /** True inside the tabs, whose bar already clears the home indicator. */
@@ -48,7 +48,6 @@ export function Screen({
   const { top, bottom } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
   const stripsHeight = useStripsHeight();
-  const fieldInSight = useFieldInSight();
   return (
     <FullWidth value={fullWidth}>
       <View
@@ -58,15 +57,9 @@ export function Screen({
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={stripsHeight} style={{ flex: 1 }}>
           {!!header && <Column>{header}</Column>}
           {scroll ? (
-            <ScrollView
-              {...fieldInSight}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              refreshControl={refreshControl}
-              contentContainerClassName="grow"
-            >
+            <PageScroller refreshControl={refreshControl}>
               <Column className={clsx('grow pb-6', className ?? 'gap-5')}>{children}</Column>
-            </ScrollView>
+            </PageScroller>
           ) : (
             <Column className={clsx('flex-1', className)}>{children}</Column>
           )}

@@ -1,24 +1,22 @@
 import { useRef } from 'react';
-import type { Ref } from 'react';
-import { Platform, TextInput } from 'react-native';
-import type { ScrollView, ScrollViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, TextInput } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
 import { isSheetOpen, useOverlayStore } from './overlays/overlayStore';
 
 /** Room for a field's label above it, or its hint below. */
 const MARGIN = 28;
 
 /**
- * Props for a page's `ScrollView`, which bring the focused field back when the keyboard shrinks the page.
+ * Scrolls a page, and brings its focused field back when the keyboard shrinks it.
  * The system scrolls to a field when it is focused, which is before the keyboard has taken its room.
  */
-export function useFieldInSight(): ScrollViewProps & { ref?: Ref<ScrollView> } {
+export function PageScroller(props: Pick<ScrollViewProps, 'refreshControl' | 'children'>): ReactNode {
   const overlays = useOverlayStore();
   const scroller = useRef<ScrollView>(null);
   const scrolled = useRef(0);
-  if (Platform.OS === 'web') return {};
 
-  return {
-    ref: scroller,
+  const keepFieldInSight: ScrollViewProps = {
     onScroll(event) {
       scrolled.current = event.nativeEvent.contentOffset.y;
     },
@@ -32,4 +30,15 @@ export function useFieldInSight(): ScrollViewProps & { ref?: Ref<ScrollView> } {
       });
     },
   };
+
+  return (
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow"
+      {...(Platform.OS !== 'web' && keepFieldInSight)}
+      {...props}
+    />
+  );
 }
