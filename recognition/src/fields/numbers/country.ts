@@ -21,6 +21,8 @@ export function countryOf(print: string): CountryCode {
       [host.test(print), 1.5],
       [POSTCODE_SHAPES[code]?.test(print) ?? false, 2.2],
       [code === 'US' && /(?<![\d-])\(?[2-9]\d\d[). -]+\d{3}[. -]\d{4}/.test(print), 1],
+      [code === 'DE' && /GmbH|\b(?:KG|Telefon|Fon|Mobil)\b|stra[ßB]e/.test(print), 1.2],
+      [code === 'IN' && /\bPvt\b|\bGSTIN\b/i.test(print), 2],
       [code === 'JP' && /[〒ぁ-ヿ]|株式会社|東京/.test(print), 2],
       [code === 'CN' && /有限公司|手机/.test(print), 2],
       [code === 'KR' && /\b010\D{0,3}\d{4}\D{0,3}\d{4}/.test(print), 2],

@@ -79,7 +79,7 @@ function read(
 function labelsOf(before: NumberLabel[], after: NumberLabel[], textBefore: string): NumberLabel[] {
   const labels = before.includes('fax') ? before : [...before, ...after];
   // Any other word, such as 긴급출동, names some further line, which is no fax.
-  return labels.length === 0 && /[가-힣]{3}[ :.]*$/.test(textBefore) ? ['switchboard'] : labels;
+  return labels.length === 0 && /(?:[가-힣]{2}|[a-z]{4})[ :.]*$/.test(textBefore) ? ['switchboard'] : labels;
 }
 
 function firstNumber(piece: Piece, dialling: Dialling): Match<PrintedNumber> | undefined {
@@ -94,7 +94,7 @@ function firstNumber(piece: Piece, dialling: Dialling): Match<PrintedNumber> | u
     const { length, ...number } = reading;
     const numberEnd = index + length;
     const tail = TAIL.exec(text.slice(numberEnd))?.[0] ?? '';
-    const after = labelsAfter(text.slice(numberEnd + tail.length));
+    const after = labelsAfter(text.slice(numberEnd + tail.length), before);
     const [start, end] = [index - before.length, numberEnd + tail.length + after.length];
     const found = {
       ...number,

@@ -13,6 +13,8 @@ const SPELLINGS = [...MEANINGS.keys()]
 const LAST_LABEL = new RegExp(`[([]?(?:(?<![a-z])|(?=fax|tel))(${SPELLINGS})(?: ?no)?[ .,:;·)\\]|_-]*$`, 'i');
 const TRAILING_LABEL = new RegExp(`^ ?(?:\\((${SPELLINGS})\\.?\\)|(${SPELLINGS})$)`, 'i');
 
+const LABEL_THEN_NUMBER = new RegExp(`^ ?(${SPELLINGS})(?=[ .,|/·•]+[\\d(+].*\\d ?(?:${SPELLINGS})$)`, 'i');
+
 const meaningOf = (spelling = ''): NumberLabel[] => {
   const meaning = MEANINGS.get(spelling.toLowerCase().replace(/[ .·/-]/g, ''));
   return meaning ? [meaning] : [];
@@ -36,8 +38,8 @@ export function labelsBefore(text: string): Labels {
   };
 }
 
-/** A label that follows its number: in brackets, or at the end of the line. */
-export function labelsAfter(text: string): Labels {
-  const label = TRAILING_LABEL.exec(text);
+/** A label that follows its number: in brackets, at the end of the line, or in a line whose labels all follow. */
+export function labelsAfter(text: string, before: Labels): Labels {
+  const label = TRAILING_LABEL.exec(text) ?? (before.length === 0 ? LABEL_THEN_NUMBER.exec(text) : null);
   return { labels: meaningOf(label?.[1] ?? label?.[2]), length: label?.[0].length ?? 0 };
 }

@@ -18,6 +18,8 @@ describe('labels', () => {
     '042-345-6780(팩스) / 042-345-6789(직통) / 01023456789',
     'F042-345-6780T042-345-6789M010-2345-6789',
     'Fax ¦ +82 (0)42 345 6780 ¶ Tel ¦ +82 42 345 6789 내선 204 ¶ Cell ¦ (+82) 10 2345 6789',
+    '042.345.6780 fax | 042.345.6789 office | 010.2345.6789 cell',
+    '042 345 6780 F 042 345 6789 T ¶ 010 2345 6789 M',
     '042 345 6780 fax ¶ 042 345 6789 office ¶ 010 2345 6789 cell',
   ])('sort the numbers of %s', (sketch) => expect(numbersOn(sketch)).toEqual({ mobile, phone, fax }));
 
@@ -35,6 +37,8 @@ describe('labels', () => {
 
   it('that are unknown words make no fax', () => {
     expect(numbersOn('T. 042-345-6789 ¶ 긴급출동 042-345-6780')).toEqual({ phone });
+    expect(numbersOn('주간 042-345-6789 야간 042-345-6780')).toEqual({ phone });
+    expect(numbersOn('T. 042-345-6789 ¶ Showroom 042-345-6780')).toEqual({ phone });
   });
 
   it('leave the fax a guess when they are icons', () => {
@@ -88,6 +92,8 @@ describe('numbers', () => {
 it.each([
   ['GB', 'Leeds LS1 4AP'],
   ['DE', 'info@halvard.de'],
+  ['DE', 'Halvard GmbH, 93059 Regensburg'],
+  ['IN', 'Sahyadri Infra Pvt. Ltd.'],
   ['SG', 'T +65 6123 4567'],
   ['JP', '〒100-0005 東京都'],
   ['KR', '한빛상사 해외영업팀 서울특별시 China Office +86 21 2345 6789'],

@@ -38,6 +38,8 @@ it.each([
   ['Senlor Corprate Oficer', 'Senior Corporate Officer'],
   ['HANBIT C0., lnc.', 'HANBIT CO., Inc.'],
   ['Al연구팀', 'AI연구팀'],
+  ['12th Fl., Jl. Sudirman 5', '12th Fl., Jl. Sudirman 5'],
+  ['홍길동 Fc', '홍길동 FC'],
   ['Al Green', 'Al Green'],
   ['VPof S olutions', 'VP of Solutions'],
 ])('repairs %s to %s, keeping a place for every character', (read, meant) => {
