@@ -1,8 +1,8 @@
 import {
   CONTACT_FIELDS,
-  type ContactFields,
   correctContact,
   gatherContact,
+  type GatheredContact,
   joinName,
   type LabelledValue,
   lettersAndDigits,
@@ -10,11 +10,12 @@ import {
 } from '@inyeon/contract';
 import { readVCards } from '@inyeon/contract/vcard';
 import { distance } from 'fastest-levenshtein';
+import type { CardText } from '../types';
 import type { Finding } from './evidence';
 import { hasHangul, type Piece } from './layout/pieces';
 import type { Findings } from './reading';
 
-function readMecard(code: string): ContactFields {
+function readMecard(code: string): GatheredContact {
   const entries = [...code.matchAll(/(?<=^MECARD:|;)([A-Z]+):((?:\\.|[^\\;])*)/gi)];
   const every = (wanted: string): LabelledValue[] =>
     entries.flatMap(([, key, value = '']) =>
@@ -28,11 +29,12 @@ function readMecard(code: string): ContactFields {
     emails: every('EMAIL'),
     addresses: every('ADR'),
     webs: every('URL'),
-  }).fields;
+    note: every('NOTE')[0]?.value,
+  });
 }
 
-function contactIn(code: string): ContactFields {
-  return /^MECARD:/i.test(code) ? readMecard(code) : ([...readVCards(code)][0]?.fields ?? {});
+function contactsIn(code: string): GatheredContact[] {
+  return /^MECARD:/i.test(code) ? [readMecard(code)] : [...readVCards(code)].slice(0, 1);
 }
 
 /** Up to this share of differing characters, print and code are one value, misread. */
@@ -50,14 +52,37 @@ function settled(value: string, read: string, pieces: Piece[]): Finding {
   };
 }
 
-/** Lets a vCard or MECARD QR code settle the fields that it holds. Print that says something else is handed back. */
-export function settleByCodes(
-  printed: Findings,
-  codes: string[],
-): { findings: Findings; displaced: Piece[] } {
-  const { fields, invalid } = correctContact(Object.assign({}, ...codes.map(contactIn)));
+/** Where a code is printed is not known, so a line from it has the whole card as its place. */
+function asPiece(text: string, { width, height }: CardText): Piece {
+  const forEachCharacter = (value: number): number[] => Array<number>(text.length).fill(value);
+  return {
+    text,
+    confidences: forEachCharacter(1),
+    centres: forEachCharacter(width / 2),
+    box: { left: 0, top: 0, width, height },
+  };
+}
+
+/** A number's last digits are the same however it is dialled. */
+const essenceOf = (value: string): string => lettersAndDigits(value).replace(/^\d+(?=\d{7}$)/, '');
+
+function notPrinted(values: string[], card: CardText): Piece[] {
+  const print = lettersAndDigits(card.lines.map(({ text }) => text).join());
+  return values.filter((value) => !print.includes(essenceOf(value))).map((value) => asPiece(value, card));
+}
+
+/**
+ * Lets a vCard or MECARD QR code settle the fields that it holds. Print that says something else is handed back, and so are
+ * the code's values that have no field.
+ */
+export function settleByCodes(printed: Findings, card: CardText): { findings: Findings; spare: Piece[] } {
+  const contacts = card.codes.flatMap(contactsIn);
+  const { fields, invalid } = correctContact(Object.assign({}, ...contacts.map((contact) => contact.fields)));
   const findings = { ...printed };
-  const displaced: Piece[] = [];
+  const spare = notPrinted(
+    contacts.flatMap(({ memo }) => memo.split('\n')),
+    card,
+  );
   for (const field of CONTACT_FIELDS) {
     const value = fields[field];
     const { value: read = '', pieces = [] } = printed[field] ?? {};
@@ -69,7 +94,7 @@ export function settleByCodes(
     if (!value || isTranslation || isPrintedElsewhere || invalid.includes(field)) continue;
 
     findings[field] = settled(value, read, pieces);
-    if (findings[field].pieces !== pieces) displaced.push(...pieces);
+    if (findings[field].pieces !== pieces) spare.push(...pieces);
   }
-  return { findings, displaced };
+  return { findings, spare };
 }

@@ -86,6 +86,13 @@ describe('a QR code', () => {
     expect(reading.unusedLines.map(({ text }) => text)).toContain('GD@hanbit.co.kr');
   });
 
+  it('hands back its values that have no field and are not printed', () => {
+    const numbers = ['010-2345-6789', '010-9876-5432', '02-345-6789', '+82 2 345 6780'];
+    const code = `MECARD:${numbers.map((number) => `TEL:${number};`).join('')}NOTE:전시회 B-12;;`;
+    const unusedOn = (codes) => extractFields(printedCard(CARD, codes)).unusedLines.map(({ text }) => text);
+    expect(unusedOn([code]).sort()).toEqual([...unusedOn([]), '010-9876-5432', '전시회 B-12'].sort());
+  });
+
   it('may be a MECARD', () => {
     const { fields } = extractFields(printedCard('', ['MECARD:N:홍,길동;TEL:01023456789;ORG:A\\;B;;']));
     expect(fields).toEqual({ name: '홍길동', mobile: '+821023456789', companyName: 'A;B' });

@@ -63,6 +63,6 @@ export function extractFields(card: CardText): CardReading {
     ...spare.flatMap(({ pieces }) => pieces),
     ...spareNumbers.map(({ whole }) => whole),
   ];
-  const settled = settleByCodes(findings, card.codes);
-  return toReading(settled.findings, [...unused, ...settled.displaced], card);
+  const settled = settleByCodes(findings, card);
+  return toReading(settled.findings, [...unused, ...settled.spare], card);
 }
