@@ -1,6 +1,14 @@
 import { withoutLegalForm } from '@inyeon/contract';
 import { type Clue, type Finding, rank, weigh } from '../evidence';
-import { closeness, distance, inReadingOrder, nearest, prominence } from '../layout/neighbours';
+import {
+  closeness,
+  distance,
+  inReadingOrder,
+  nearest,
+  onOneRow,
+  printSize,
+  prominence,
+} from '../layout/neighbours';
 import { hasHangul, type Piece, slice, weakestReading } from '../layout/pieces';
 import { soundsAlike } from '../spelling/soundsAlike';
 import { INSTITUTION, LATIN_TRADE, TRADE } from '../vocabulary/organisations';
@@ -35,12 +43,40 @@ const LEADING_KIND = new RegExp(`^(?:${INSTITUTION}|${TRADE}) `);
 const ownName = (text: string): string => withoutLegalForm(text).replace(LEADING_KIND, '');
 const withoutEmblem = (piece: Piece): Piece => slice(piece, EMBLEM.exec(piece.text)?.[0].length ?? 0);
 
+const TRADE_ALONE = new RegExp(`^(?:종합)?(?:${TRADE} ?){1,2}$`);
+const SIGN_SIZED = 1.3;
+
+/** 해운항공(주) could be a whole name, but not when it stands in small print against a larger word. */
+function endsLargerName({ kind, piece }: Phrase, phrases: Phrase[]): boolean {
+  const isLargerName = (other: Phrase): boolean =>
+    other.kind === 'other' &&
+    hasHangul(other.piece.text) &&
+    !NAMES_A_TRADE.test(other.piece.text) &&
+    printSize(other.piece) > printSize(piece) * SIGN_SIZED &&
+    distance(piece, other.piece) < 0.5;
+  const isListed = phrases.some(
+    (other) =>
+      other.piece !== piece &&
+      onOneRow(piece, other.piece) &&
+      distance(piece, other.piece) < 0.5 &&
+      !isLargerName(other),
+  );
+  return (
+    kind !== 'remark' &&
+    TRADE_ALONE.test(withoutLegalForm(piece.text)) &&
+    !isListed &&
+    phrases.some(isLargerName)
+  );
+}
+
 /** Each phrase, joined with a legal form or kind of business that is set apart from it (법무법인 above 한빛). */
 function candidatesAmong(phrases: Phrase[]): Candidate[] {
   const possible = phrases.filter(
     ({ kind, piece }) => kind !== 'title' && kind !== 'credential' && piece.text.length > 1,
   );
-  const kinds = possible.filter(({ piece }) => isKindAlone(piece.text));
+  const kinds = possible.filter(
+    (phrase) => isKindAlone(phrase.piece.text) || endsLargerName(phrase, possible),
+  );
   const names = possible.filter((phrase) => !kinds.includes(phrase));
   const bare = names.filter(({ kind, piece }) => kind !== 'remark' && !hasLegalForm(piece.text));
   const ownerOf = ({ piece }: Phrase): Piece | undefined =>
@@ -71,7 +107,7 @@ function cluesInWords({ text, kind }: Candidate): Clue[] {
     [kind === 'dept', /(?:센터|연구소|그룹|랩|group|lab|center)$/i.test(text) ? -0.5 : -4],
     [kind === 'remark', -3.5],
     [/@|\d{4}/.test(text), -4],
-    [withoutLegalForm(text).split(' ').length > 3, -1.5],
+    [withoutLegalForm(text).split(/ (?:(?:&|and|of) )?/).length > 3, -1.5],
     [text.length < 3, -1],
     [kind === 'other' && /..(?<![반주상서과])점$/.test(text), -2],
   ];

@@ -8,7 +8,7 @@ import { hasLegalForm, type Phrase } from './phrase';
 const LIKE_A_TITLE =
   /^[가-힣 ]{1,9}(?:[사장관원가인자터너저러]|스트)$|^[A-Za-z ]{3,30}(?:er|or|ist|ant|ian)$/;
 const LIKE_A_DEPT = new RegExp(
-  `..${LOOSE_KOREAN_UNIT}$|${LINE_OF_WORK}(?: ?담당| ?총괄)?$|\\b${LATIN_LINE_OF_WORK}$`,
+  `..(?:${LOOSE_KOREAN_UNIT}|위원회|현장| institute)$|${LINE_OF_WORK}(?: ?담당| ?총괄)?$|\\b${LATIN_LINE_OF_WORK}$`,
   'i',
 );
 const HELP_DESK = /^(?:고객|고객상담|콜|상담|A\/?S) ?센터$/;
@@ -44,6 +44,8 @@ export function chooseTitle(phrases: Phrase[], name: Piece[], isKorean: boolean)
       [kind === 'credential', 1.5],
       [kind === 'other' && LIKE_A_TITLE.test(piece.text), 0.8],
       [kind === 'title' && name.some((printed) => onOneRow(printed, piece)), 0.6],
+      // A merchandiser in Korea is a doctor elsewhere.
+      [!isKorean && piece.text === 'MD', -2],
       [nearAny(piece, name), 2.5],
       [hasHangul(piece.text) === isKorean, 1.2],
     ]);

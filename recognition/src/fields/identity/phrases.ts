@@ -1,14 +1,19 @@
 import { wideGaps } from '../layout/neighbours';
 import { type Piece, slice, splitAt } from '../layout/pieces';
 import { ENDORSEMENT, MESSENGER, NOTICE, SENTENCE } from '../vocabulary/decoys';
+import { KOREAN_UNIT, LINE_OF_WORK, LOOSE_KOREAN_UNIT } from '../vocabulary/departments';
+import { TRADE } from '../vocabulary/organisations';
+import { TERRITORY } from '../vocabulary/places';
 import { koreanPhrases } from './koreanPhrases';
-import { latinPhrases } from './latinPhrases';
+import { latinPhrases, namesPartners } from './latinPhrases';
 import type { Phrase } from './phrase';
 
 const SEPARATOR = new RegExp(
   [
-    '[|•:]|(?<!\\b[A-Z]{1,2})/|/(?![A-Z]{1,2}\\b)|·',
-    ',(?! ?(?:[Ll][Tt][Dd]|[Il][Nn][Cc]|LL[CP]|C[Oo]\\b))',
+    '[|•:]|(?<!\\b[A-Z]{1,2})/|/(?![A-Z]{1,2}\\b)',
+    // 인사·총무팀 is one department.
+    `·(?!(?<=(?:${LINE_OF_WORK}|${TRADE})·)(?=${LINE_OF_WORK}|${TRADE})[가-힣]{2,6} ?\\d?(?:${KOREAN_UNIT}|${LOOSE_KOREAN_UNIT}(?<!점))(?![가-힣]))`,
+    `,(?! ?(?:[Ll][Tt][Dd]|[Il][Nn][Cc]|P?LL[CP]|P\\.C|N\\.A|C[Oo]\\b|${TERRITORY}$))`,
     '\\((?=[^)]{3,}|[^)유]{2}\\))|(?<=\\([^)]{3,}|\\([^)유]{2})\\)',
     '(?<=[가-힣]) ?(?=[一-鿿]{2})|(?<=[가-힣]{2})\\.(?=[가-힣]{2})',
     '(?<=\\b[A-Z][a-z]{5,}|Dept)\\. (?=[A-Z][a-z]{3})',
@@ -21,6 +26,7 @@ const PHRASE_GAP = 1.7;
 
 /** Cuts a line at its separators and wide gaps. */
 function chunksOf(line: Piece): Piece[] {
+  if (namesPartners(line.text)) return [line];
   const cuts = [
     ...[...line.text.matchAll(SEPARATOR)].map(({ index }) => index),
     ...wideGaps(line, PHRASE_GAP),

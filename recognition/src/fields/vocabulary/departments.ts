@@ -4,7 +4,7 @@ import { anyOf } from './words';
 export const HEADED_UNIT = anyOf('본부 부문 사업부 실 센터 지점 지사 지부 연구소 팀 파트 그룹 국 처 단');
 
 export const KOREAN_UNIT = anyOf(`
-  팀 본부 부문 사업부 사업단 사업소 사업국 파트 센터 연구소 연구실 지점 지사 지부 지역단 영업소 출장소 대리점 전시장 학과 학부
+  팀 본부 부문 사업부 사업단 사업소 사업국 파트 센터 연구소 연구실 지점 지사 지부 지회 지국 분회 지역단 추진단 지원단 영업소 출장소 대리점 전시장 학과 학부
   대학원 대학 전공 협력단 사무국 사무처 지구대 파출소 수사대 담당 담당관 담당관실 스쿼드 유닛 部 課 TF TFT Team Lab
 `);
 
@@ -28,4 +28,5 @@ export const LATIN_LINE_OF_WORK = anyOf(`
   sales marketing engineering operations finance accounting resources development research r&d planning strategy purchasing
   procurement production manufacturing quality assurance affairs relations communications support success service legal
   compliance administration management business export logistics design technology product corporate overseas
+  platform infrastructure security partnerships acquisition banking audit advisory exports
 `);

@@ -25,7 +25,7 @@ export const TRADE = anyOf(TRADE_WORDS);
 
 export const LATIN_INSTITUTION = anyOf(`
   university college institute academy school hospital clinic bank ministry embassy agency association foundation council
-  chamber authority museum law_firm company
+  chamber authority museum law_firm law_office law_offices company
 `);
 
 export const LATIN_TRADE = anyOf(`
@@ -34,4 +34,6 @@ export const LATIN_TRADE = anyOf(`
   machinery precision materials chemical chemicals steel motors medical pharma bio biotech analytics logistics shipping
   trading commerce packaging foods consulting media studio studios design works hotel resort travel realty properties cafe
   coffee bakery restaurant kitchen salon hair beauty flower dental fitness shop store korea
+  therapeutics pharmaceuticals biosciences robotics semiconductor aerospace automotive marine textiles enterprises investments
+  architects advisors consultants contractors builders plumbing roofing landscaping catering printing photography productions
 `);

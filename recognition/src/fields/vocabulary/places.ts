@@ -109,6 +109,11 @@ export const COUNTRIES = [
   country('ZA', '27', 'South_Africa Johannesburg Cape_Town'),
 ];
 
+/** What a title may be limited to: "Sales Director, EMEA". */
+export const TERRITORY = anyOf(
+  'APAC EMEA LATAM MENA ANZ DACH Asia Asia_Pacific Asia-Pacific Europe Americas North_America',
+);
+
 const AMERICAN_STATE = anyOf(`
   Alabama Alaska Arizona Arkansas California Colorado Connecticut Delaware Florida Georgia Hawaii Idaho Illinois Indiana Iowa
   Kansas Kentucky Louisiana Maine Maryland Massachusetts Michigan Minnesota Mississippi Missouri Montana Nebraska Nevada

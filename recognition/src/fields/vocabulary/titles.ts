@@ -15,6 +15,8 @@ export const RANK_WORDS = `
   순경 경장 경사 경위 경감 경정 총경 경무관 치안감 서장 대장 형사 소방사 소방교 소방장 소방위 소방경 소방령 소방정
   소위 중위 대위 소령 중령 대령 준장 총장 학장 학과장 학부장 교장 교감 교사 조교 박사과정 석사과정 검사 판사 기자 작가 감독
   목사 전도사 장로 신부 주지 의사 약사 약국장 코치 사범 셰프 쉐프 오너 마스터 행원 심사역 조사역 심사원 상담원 지배인 조리장 주재원 특파원 논설위원 학예사 사서
+  농장주 코디 지국장 지역장 교육장 부서장 셀장 랩장 검사역 전문역 운용역 자문역 상담역 통역사 번역가 실무관 주임교사 수간호사
+  하사 중사 원사 준위 중대장 대대장 선교사 권사 집사 수녀 스님
   ${PROFESSION_WORDS}
   代表理事 代表取締役 取締役 代表 會長 会長 社長 理事 部長 次長 課長 係長 主任 敎授 教授 董事长 总经理 经理 总监
 `;
@@ -33,12 +35,13 @@ export const TITLE_MODIFIER = anyOf(`
   부 총 팀 대표 공동 각자 명예 수석 책임 선임 전임 주임 총괄 상임 비상임 사외 전무 상무 담당 담임 겸임 초빙 객원 석좌 특임 자문
   전문 위촉 파트너 소속 공인 개업 시니어 주니어 영업 기술 관리 재무 기획 생산 경영 연구 업무 공사 진료 간호 행정 운영 교육 홍보
   마케팅 프로덕트 프로젝트 소프트웨어 백엔드 프론트엔드 데이터 브랜드 콘텐츠 크리에이티브 아트 헤어 오너 박사후
+  교무 총무 품질 구매 자재 설계 공무 정비 판매 분양 상담 편집 취재 촬영 사진 보육 임상 외래 집행 상근 등기 운전
 `);
 
 /** Degrees and licences, which stand in for a title only on a card that has none. */
 export const KOREAN_CREDENTIAL = anyOf('박사 석사 학사 전문의 인정의 기술사 기능장 명장');
 export const LATIN_CREDENTIAL = anyOf(
-  'Ph.D Ph._D PhD M.D MBA CPA CFA CFP AFPK PMP P.E D.D.S DDS Esq MSc M.Sc LL.M',
+  'Ph.D Ph._D PhD M.D MBA CPA CFA CFP AFPK PMP P.E D.D.S DDS Esq MSc M.Sc LL.M BSc BEng CEng J.D RN FACS FACC MRICS FRICS ACCA FCA CISSP',
 );
 
 export const TITLE_INITIALS = anyOf(`
@@ -57,5 +60,13 @@ export const LATIN_TITLE = anyOf(`
   solicitor barrister accountant auditor controller treasurer broker agent realtor buyer trader banker editor reporter
   journalist writer producer photographer artist stylist chef barista coach trainer therapist physician surgeon dentist
   pharmacist nurse recruiter marketer evangelist advocate ambassador attache consul inspector surveyor curator pastor
-  intern staff expert proprietor geschäftsführer leiter ingenieur directeur directrice responsable gerente
+  intern staff expert proprietor superintendent foreman estimator underwriter actuary appraiser paralegal notary economist
+  interpreter translator illustrator copywriter publisher correspondent merchandiser practitioner veterinarian electrician
+  detective sergeant lieutenant captain colonel commander commissioner mayor senator minister registrar librarian clerk trainee
+  directeur directrice responsable gérant gérante ingénieur chargé chargée avocat avocate gerente directora direttore
 `);
+
+/** Medical specialities, and the last parts of German titles, which are written as one word. */
+export const LATIN_TITLE_ENDING = `(?:${anyOf('ologist iatrist trician dontist metrist')}|${anyOf(
+  'leiter führer fuhrer inhaber ingenieur berater anwalt anwält referent prokurist vorstand techniker entwickler bearbeiter',
+)}(?:in)?)`;
