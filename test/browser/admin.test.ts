@@ -68,6 +68,7 @@ test("an admin's logo, tile and introduction reach a member", async ({ server, o
   await expect(page.getByText('열 수 없는 주소예요')).toBeVisible();
   await page.getByLabel('웹 주소').fill(`${server.url}/legal/terms`);
   await inDialog(page, '저장').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await button(page, '전자결재 위로').click();
   await expect(button(page, '전자결재 아래로')).toBeEnabled();
 
