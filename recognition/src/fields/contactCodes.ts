@@ -34,7 +34,8 @@ function readMecard(code: string): GatheredContact {
 }
 
 function contactsIn(code: string): GatheredContact[] {
-  return /^MECARD:/i.test(code) ? [readMecard(code)] : [...readVCards(code)].slice(0, 1);
+  const [contact] = /^MECARD:/i.test(code) ? [readMecard(code)] : readVCards(code);
+  return contact ? [contact] : [];
 }
 
 /** Up to this share of differing characters, print and code are one value, misread. */
