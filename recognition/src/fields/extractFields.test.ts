@@ -42,6 +42,13 @@ describe('extractFields', () => {
     ]);
   });
 
+  it('knows a logo by a domain that adds corp to it', () => {
+    const { fields } = extractFields(
+      printedCard('#LUMINA Cloud ¶¶ #김하나 ¦ 리더 ¶¶ hana@luminacorp.com ¶ 010-2345-6789'),
+    );
+    expect(fields.companyName).toBe('LUMINA Cloud');
+  });
+
   it('finds nothing on an empty card', () => {
     expect(extractFields(printedCard(''))).toEqual({
       fields: {},
@@ -99,6 +106,7 @@ describe('a QR code', () => {
   });
 
   it.each([
+    ['a broken vCard', 'BEGIN:VCARD\nno colon here\nEND:VCARD'],
     ['a link', 'https://example.com/card'],
     ['an English spelling of Korean print', toVCard({ name: 'Gildong Hong' })],
     ['the fax number under no label', 'MECARD:TEL:023456780;;'],

@@ -26,7 +26,7 @@ function surroundingsOf(lines: Piece[], emails: Finding[], webs: Finding[]): Sur
     mailbox: emails[0]?.value.replace(/@.*/, '') ?? '',
     domainNames: hosts
       .filter((host) => !isShared(host))
-      .map(ownerOf)
+      .map((host) => ownerOf(host).replace(/(?<=.{3})(?:-?corp|-inc)$/, ''))
       .filter((name) => !name.endsWith('mail')),
   };
 }

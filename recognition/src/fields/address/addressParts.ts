@@ -24,7 +24,7 @@ const KOREAN: Record<AddressPart, RegExp> = {
   street:
     /[가-힣\d][로길] ?(?:지하 ?)?\d+(?![\d,]*[년%만원세팀])|[가-힣]\d?[동리가] ?산? ?\d+(?:-\d|번지|$|[ ,(])|\d번지|사서함 ?\d/,
   unit: new RegExp(
-    `(?<!제 ?[\\d-]*)\\d ?(?:층|호(?![점선])|F\\b)|\\b[A-Z\\d]+동|${KOREAN_BUILDING}(?![가-힣]{2})|\\([가-힣\\d]+[동가리][,.)]`,
+    `(?<!제 ?[\\d-]*)\\d ?(?:층|호(?![점선])|F\\b)|\\b[A-Z\\d]+동| [A-Z]-\\d{3,4}$|\\d ?(?:BL?|블[록럭])[ -]?\\d+ ?(?:L|[로롯]트)|${KOREAN_BUILDING}(?![가-힣]{2})|\\([가-힣\\d]+[동가리][,.)]`,
   ),
 };
 
@@ -32,12 +32,13 @@ const LATIN: Record<AddressPart, RegExp> = {
   postcode: new RegExp(
     [
       ...Object.values(POSTCODE_SHAPES).map(({ source }) => source),
-      '(?<![\\d-])(?:\\d{5,6}|\\d{3}-\\d{3,4})(?![\\d-])|(?:^|[,-] ?)\\d{4}(?: ?[A-Z]{2})? [A-Z][^ ]+$',
+      '(?<![\\d-])(?:\\d{5,6}|\\d{3}-\\d{3}|(?<![가-힣] )\\d{3}-\\d{4})(?![\\d-])|(?:^|[,-] ?)\\d{4}(?: ?[A-Z]{2})? [A-Z][^ ]+$',
       '\\b[A-Z]{1,2}-\\d{4,5} [A-Z]|[a-z] ?- ?\\d{3} ?\\d{3}\\b',
     ].join('|'),
   ),
   region: new RegExp(`\\b(?:${COUNTRIES.map(({ places }) => places).join('|')})\\b|[都道府県省市]`, 'i'),
-  district: /[a-z]- ?(?:gu|si|do|gun|eup|myeon|ku|shi)\b|\b(?:district|city)\b|[区區]/i,
+  district:
+    /[a-z]- ?(?:gu|si|do|gun|eup|myeon|ku|shi)\b|\b(?:district|city)\b|[区區]|^[a-z .]+, [a-z]{2} \d{5}/i,
   street: new RegExp(
     [
       `\\d.*[a-z].*\\b${LATIN_STREET}\\b|\\b${LATIN_STREET}\\b.*\\d|\\b(?:street|road|avenue)\\b`,

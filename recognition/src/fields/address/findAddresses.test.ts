@@ -20,12 +20,16 @@ describe('findAddresses', () => {
     'Unit 7, Severn Business Park ¶ Shrewsbury ¶ Shropshire SY1 4NU',
     'The Old Dairy, Church Lane ¶ Little Tew ¶ Chipping Norton ¶ Oxfordshire ¶ OX7 4JE',
     'Plot 18, MIDC, Bhosari, ¶ Nashik - 422 010',
+    '88 Elm ¶ Northampton, MA 01060',
+    '인천 남동구 남동서로 22 ¶ 남동공단 86B 3L',
+    '대전 유성구 테크노2로 187 ¶ 미건월드 2차 B-315',
     '40 Hay St ¶ Subiaco WA 6008',
   ])('reads %s whole', (sketch) => expect(addressesOn(sketch)).toEqual([sketch.replaceAll(' ¶', '')]));
 
   it.each([
     'A. 서울 중구 세종대로 110',
     '서율 중구 세종대로 110',
+    '서울 중구 세종대로 110 ¶ 군 975-6780',
     '[본사] 서울 중구 세종대로 110',
     '(주)한빛 | 서울 중구 세종대로 110',
     '서울 중구 세종대로 110 사업자번호 124-81-00998',

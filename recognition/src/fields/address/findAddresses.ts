@@ -27,9 +27,10 @@ const OTHER_MATTER = new RegExp(`\\b${LATIN_TITLE}\\b|\\d:\\d\\d|계좌|등록�
 const BROKEN_OFF = /\([^)]*\n[^(]*\)|[로길동-]\n\d+\b|\d,\n[가-힣]\S*$/;
 /** Other matter that follows an address on its line. */
 const NOTICE_AFTER = /(?<= )\(?(?:사업자|등록번호|계좌|영업시간|대표 ?:)/g;
-/** A continental street need not say that it is one: the postcode on the next line does. */
-const NAME_AND_NUMBER = /^\p{Lu}[\p{sc=Latin} .'-]{3,} \d{1,4} ?[a-z]?(?:-\d+)?,?$/u;
-const POSTCODE_AND_TOWN = /^(?:[A-Z]{1,2}-)?\d{4,5} \p{Lu}\D+$/u;
+/** A street need not say that it is one: the postcode on the next line does. */
+const NAME_AND_NUMBER =
+  /^\p{Lu}[\p{sc=Latin} .'-]{3,} \d{1,4} ?[a-z]?(?:-\d+)?,?$|^[A-Z]?\d{1,5} [A-Z\d][\w .'-]*[a-z]{2}\.?,?$/u;
+const POSTCODE_AND_TOWN = /^(?:[A-Z]{1,2}-)?\d{4,5} \p{Lu}\D+$|^[A-Za-z .]+, [A-Z]{2} \d{5}/u;
 const TOWN = /^(?:\p{Lu}[\p{sc=Latin}.'-]+(?:,? |,?$)){1,4}$/u;
 /** A village, a town and a county. */
 const MOST_TOWN_LINES = 3;

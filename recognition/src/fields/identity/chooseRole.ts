@@ -100,7 +100,10 @@ export function chooseDept(
   const chosen = bestAbove(possible, asDept, 3.4);
   if (!chosen) return undefined;
 
-  const pieces = withNeighbours(chosen, possible, (a, b) => distance(a, b) < 0.6);
+  const certain = possible.filter(({ kind }) => kind === 'dept').map(({ piece }) => piece);
+  // Small print beside a large name stands further from the line above it.
+  const reachOf = (piece: Piece): number => (certain.includes(piece) ? 1 : 0.6);
+  const pieces = withNeighbours(chosen, possible, (a, b) => distance(a, b) < reachOf(b));
   const unsure = chosen.kind !== 'dept' || nearAny(chosen.piece, person) === 0;
   return { value: pieces.map(({ text }) => text).join(' '), pieces, unsure };
 }

@@ -25,6 +25,8 @@ describe('the name', () => {
     ['#정성원 ¶¶¶ 대표 ¦ 이순자', '이순자'],
     ['#스튜디오 온 ¶¶ #Jenny Kim ¶ Creative Director', 'Jenny Kim'],
     ['#Blue Harbour ¶¶¶ #Jürgen Brandstätter ¶ Managing Director', 'Jürgen Brandstätter'],
+    ['#박에스더 ¶ 최고기술책임자', '박에스더'],
+    ['#Dean Whitlock ¶ Associate Dean', 'Dean Whitlock'],
     ['John A. Smith, Ph.D.', 'John A. Smith'],
     ['Founder & CEO SUNWOO DO YUNG', 'SUNWOO DO YUNG'],
   ])('on %s is %s', (sketch, name) => expect(identify(sketch).name.value).toBe(name));
@@ -104,6 +106,7 @@ describe('title and department', () => {
     ['#이도현 ¦ 책임 ¶ 클라우드사업부 ¶ 아키텍처팀', '책임', '클라우드사업부 아키텍처팀'],
     ['행정복지위원회 ¶ 위원장 ¦ #이도현', '위원장', '행정복지위원회'],
     ['#Alan Reed, MD ¶ Neurologist', 'Neurologist', undefined],
+    ['창업정책과 ¶ 창업지원팀장 ¦ #이도현', '팀장', '창업정책과 창업지원팀'],
     ['#이도현 ¶ 대표이사 / CEO', '대표이사', undefined],
     ['원장 이준혁 ¶ 미르대학교 치과대학 외래교수', '원장', undefined],
     [

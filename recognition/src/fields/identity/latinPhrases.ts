@@ -19,6 +19,10 @@ const TITLE_THEN_DEPT = new RegExp(
   `^.*\\b${LATIN_TITLE}\\.? (?!of |for |in |&)(?=\\S+.* ${LATIN_UNIT}\\.?$)`,
   'i',
 );
+const TITLE_AT_FIRM = new RegExp(
+  ` (?:at|@) (?<=\\b(?:${LATIN_TITLE}|${TITLE_INITIALS}) \\S+ )(?!law\\b|large\\b)(?=\\w)`,
+  'i',
+);
 const DEPT_THEN_TITLE = new RegExp(`^.+ ${LATIN_UNIT}\\.? (?!lead|head)(?=.*\\b${LATIN_TITLE}$)`, 'i');
 
 const isTitle = (text: string): boolean => TITLE_WORD.test(text) || INITIALS.test(text);
@@ -34,12 +38,22 @@ function kindOf(printed: string): Phrase['kind'] {
   return IS_INSTITUTION.test(text) ? 'organisation' : 'other';
 }
 
-/** The commas in "Whitcomb, Hale & Ortega LLP" part nothing. */
-export function namesPartners(text: string): boolean {
-  return /^(?:[\p{L}']+, ?)+[\p{L}']+,? ?(?:&|and )/iu.test(text) && hasLegalForm(text) && !isTitle(text);
+const PARTNERS = /^(?:[\p{sc=Latin}']+, ?)+[\p{sc=Latin}']+,? ?(?:&|and )/iu;
+const SUBSIDIARY = /^[\w &.-]+\([A-Za-z .]+\)[A-Za-z .,]+$/;
+
+/** The signs in "Marsh, Okoro & Lind LLP" and "Hanbit (Thailand) Co., Ltd." part nothing. */
+export function isOneFirm(text: string): boolean {
+  return (PARTNERS.test(text) || SUBSIDIARY.test(text)) && hasLegalForm(text) && !isTitle(text);
 }
 
 export function latinPhrases(piece: Piece): Phrase[] {
+  const at = TITLE_AT_FIRM.exec(piece.text);
+  if (at) {
+    return [
+      { kind: 'title', piece: slice(piece, 0, at.index) },
+      { kind: 'organisation', piece: slice(piece, at.index + at[0].length) },
+    ];
+  }
   const cut = (TITLE_THEN_DEPT.exec(piece.text) ?? DEPT_THEN_TITLE.exec(piece.text))?.[0].length;
   const parts = cut ? [slice(piece, 0, cut), slice(piece, cut)] : [piece];
   return parts.filter(hasWords).map((part) => ({ kind: kindOf(part.text), piece: part }));

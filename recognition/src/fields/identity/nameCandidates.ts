@@ -1,6 +1,8 @@
 import { meanOf } from '../../statistics';
 import { printSize } from '../layout/neighbours';
 import { around, hasHangul, type Piece, slice } from '../layout/pieces';
+import { LINE_OF_WORK_WORDS } from '../vocabulary/departments';
+import { words } from '../vocabulary/words';
 import { asKoreanName, asLatinName, BUSINESS_WORD } from './nameShapes';
 import type { Phrase } from './phrase';
 import { phrasesOf } from './phrases';
@@ -74,6 +76,12 @@ function leavesOutAWord(text: string, { start, end }: Stretch): boolean {
   return neighbours.some((word) => word && !BUSINESS_WORD.test(word[0]));
 }
 
+const WORDS_OF_WORK = new Set(words(LINE_OF_WORK_WORDS));
+
+/** 최고기 is no name in 최고기술책임자. */
+const endsInsideAWord = (text: string, end: number): boolean =>
+  WORDS_OF_WORK.has(text.slice(end - 1, end + 1)) && !WORDS_OF_WORK.has(text.slice(end, end + 2));
+
 /** Below this, no other evidence could make the letters a name. */
 const HOPELESS = -2;
 const LONGEST_LINE = 60;
@@ -94,6 +102,7 @@ export function nameCandidates(line: Piece): NameCandidate[] {
       const isJoined = (start > 0 && !before) || (end < text.length && !after);
       const ownShape =
         asName(name) -
+        3 * Number(endsInsideAWord(text, end)) -
         Number(/[가-힣]{2} |^[A-Za-z]+$/.test(printed)) -
         5 * Number(printed.includes('(') !== printed.includes(')'));
       if (ownShape < (isJoined ? 2 : HOPELESS)) return [];

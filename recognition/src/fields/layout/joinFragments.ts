@@ -26,14 +26,16 @@ function carriesOn(line: Piece, next: Piece): boolean {
   );
 }
 
-function joined(line: Piece, next: Piece): Piece {
+export function joined(line: Piece, next: Piece): Piece {
   const top = Math.min(line.box.top, next.box.top);
+  const left = Math.min(line.box.left, next.box.left);
+  const width = Math.max(rightOf(line.box), rightOf(next.box)) - left;
   const height = Math.max(bottomOf(line.box), bottomOf(next.box)) - top;
   return {
     text: `${line.text} ${next.text}`,
     confidences: [...line.confidences, 1, ...next.confidences],
     centres: [...line.centres, (rightOf(line.box) + next.box.left) / 2, ...next.centres],
-    box: { left: line.box.left, top, width: rightOf(next.box) - line.box.left, height },
+    box: { left, top, width, height },
   };
 }
 

@@ -63,6 +63,10 @@ describe('numbers', () => {
     expect(numbersOn('대전 서구 청사로 1 ¶ 전화 345-6789')).toEqual({ phone });
   });
 
+  it('of a private network get no area code', () => {
+    expect(numbersOn('일반 042-345-6789 ¶ 군 975-6780')).toEqual({ phone });
+  });
+
   it('are kept as printed, and unsure, when they cannot be dialled', () => {
     expect(assigned('M 010-234-5678 F 0303-3456-7890')).toMatchObject({
       mobile: { value: '010-234-5678', unsure: true },
@@ -77,6 +81,7 @@ describe('numbers', () => {
     '기업은행 010-2345-6789',
     '카카오뱅크 3333-02-2345678',
     '등록번호 11650-2019-00214',
+    'Tax code: 0312345678',
     '평일 09:30 - 18:30',
     '06236 서울 강남구 테헤란로 152 1501호',
   ])('are not found in %s', (sketch) => expect(numbersOn(sketch)).toEqual({}));

@@ -1,5 +1,7 @@
 import { correctField } from '@inyeon/contract';
 import type { Finding } from '../evidence';
+import { joined } from '../layout/joinFragments';
+import { continuations } from '../layout/neighbours';
 import { type Match, type Piece, type Search, slice, takeAll } from '../layout/pieces';
 import { MESSENGER } from '../vocabulary/decoys';
 import { EMAIL_LABEL } from '../vocabulary/labels';
@@ -63,11 +65,29 @@ function firstEmail(piece: Piece, style: LabelStyle): Match<PrintedEmail> | unde
   return undefined;
 }
 
+const WRAPPED_AT_SIGN = new RegExp(`(?:\\w@\\n|^[a-z][\\w.-]+\\n@)${PRINTED_HOST}$`);
+
+/** On a narrow card a long address is broken at its @. */
+function unwrapped(pieces: Piece[]): Piece[] {
+  for (const first of pieces.filter(
+    ({ text }) => /\w@$|^(?!www)[\w.-]+$/.test(text) && !MESSENGER.test(text),
+  )) {
+    const second = continuations(first, pieces).find(({ text }) =>
+      WRAPPED_AT_SIGN.test(`${first.text}\n${text}`),
+    );
+    if (second)
+      return pieces
+        .filter((piece) => piece !== second)
+        .map((piece) => (piece === first ? joined(first, second) : piece));
+  }
+  return pieces;
+}
+
 export function findEmails(pieces: Piece[]): Search<PrintedEmail> {
   const prints = (pattern: RegExp): boolean => pieces.some(({ text }) => pattern.test(text));
   const letters = [prints(/\b[tmf] ?[\d+(]/) && !prints(/^e$/) ? 'e' : '', prints(/^[EM]$/) ? '' : 'EM'].join(
     '',
   );
   const style = { isDotted: prints(/\b[tmf]\. ?[\d+(]/), letter: new RegExp(`^[${letters}][a-z]`) };
-  return takeAll(pieces, (piece) => firstEmail(piece, style));
+  return takeAll(unwrapped(pieces), (piece) => firstEmail(piece, style));
 }

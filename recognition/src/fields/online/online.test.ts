@@ -10,6 +10,8 @@ const valuesOf = ({ found }) => found.map(({ value }) => value);
 describe('findEmails', () => {
   it.each([
     'E-mail:sol@hanbit.co.krTel:02-345-6789',
+    'E. sol@ ¶ hanbit.co.kr',
+    'sol ¶ @hanbit.co.kr',
     'Emailsol@hanbit.co.kr',
     'E.sol@hanbit,co,kr',
     'M. Sol @ hanbit. co. kr',

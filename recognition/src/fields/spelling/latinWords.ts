@@ -15,7 +15,7 @@ const REPAIRS: [RegExp, string][] = [
   [/\bc(?=[ETF][Oo]\b)/g, 'C'],
   [/(?<=\bC[ETFO])o\b/g, 'O'],
   [/(?<=[a-z]-)o(?=,)/g, 'ro'],
-  [/(?<=[sS]tra)B(?=e\b)/g, 'ß'],
+  [/(?<=[sS]tra)B(?=e\b)|(?<=\b[A-Z][a-z]*[aeiouäöü])B(?=[mn][a-z]{2})/g, 'ß'],
   [/(?<=\b(?:[A-Z]{2,}|Head|Director))of(?![a-z])/g, ' of'],
   [/(?<= )of(?=[A-Z])/g, 'of '],
   [/(?<=(?<![\w&'./])[B-HJ-Z]) (?=[a-z]{4})/g, ''],

@@ -40,6 +40,7 @@ it.each([
   ['Al연구팀', 'AI연구팀'],
   ['12th Fl., Jl. Sudirman 5', '12th Fl., Jl. Sudirman 5'],
   ['홍길동 Fc', '홍길동 FC'],
+  ['GroBmann & LeBlanc', 'Großmann & LeBlanc'],
   ['Al Green', 'Al Green'],
   ['VPof S olutions', 'VP of Solutions'],
 ])('repairs %s to %s, keeping a place for every character', (read, meant) => {

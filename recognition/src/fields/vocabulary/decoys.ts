@@ -7,12 +7,15 @@ const REGISTER = anyOf(
   '사업자 법인등록 등록번호 등록_No 허가번호 면허 신고번호 인가번호 고유번호 통신판매 계좌 입금 특허_제',
 );
 const LATIN_REGISTER = anyOf(
-  'VAT IBAN UEN ABN EIN GST USt HRB DRE NMLS Lic License Licence Reg Registration Account_No A/C',
+  'VAT IBAN UEN ABN EIN GST USt HRB DRE NMLS Lic License Licence Reg Registration Account_No A/C IVA SIRET KvK MST NPWP TIN ACN NPI Tax_ID Tax_Code Company_No',
 );
+
+/** The police, the forces and utilities have networks of their own, which no outside telephone reaches. */
+const PRIVATE_LINE = anyOf('군 군전화 군선 경비 경비전화 사선 철도전화 행정전화');
 
 /** Stands directly before a number that is nobody's telephone. */
 export const BEFORE_OTHER_NUMBER = new RegExp(
-  `(?:${BANK}(?:은행)?|${REGISTER}[가-힣 ]{0,6}|\\b${LATIN_REGISTER}\\.?(?: ?No)?)[ .:#)\\]]*$`,
+  `(?:${BANK}(?:은행)?|(?<![가-힣])${PRIVATE_LINE}|${REGISTER}[가-힣 ]{0,6}|\\b${LATIN_REGISTER}\\.?(?: ?No)?)[ .:#)\\]]*$`,
   'i',
 );
 

@@ -1,4 +1,4 @@
-import { words } from './words';
+import { anyOf, words } from './words';
 
 export const COMMON_SURNAMES = '김이박최정강조윤장임한오서신권황안송류전홍고문양손배백허유남노';
 export const OTHER_SURNAMES =
@@ -10,6 +10,16 @@ export const COMMON_GIVEN_SYLLABLES =
   '민서준지현영수정성진호우은재희경미승상동윤주연원훈석선혜용종태철기규인환식숙순자옥아유하예빈범병창광명대근일형효혁욱한소남문세시도찬섭열웅화란나보다채건린림중익국완균권택운';
 export const OTHER_GIVEN_SYLLABLES =
   '덕만봉가강각간갑걸겸결계곤관교구군귀금길난내녀년노녕누늘님단달담돈두득라락람랑래량려련렬령례로록롬롱룡루류륜률름리마매모목무묵바배백별복본봄부분비빛사산삼새샘설섬솔솜송숭슬신실심안애양어언엄업여염엽오온옹왕요울월위율을음응의이임임장전점제조존좌직차천청초총춘충치칠탁판평표풍필학함항해행향허헌협혼홍황회후휘휴흠흥슬든찬탄겨잎름';
+
+/** Baptismal and native names that their syllables would not give away. */
+export const WHOLE_GIVEN_NAMES = new Set(
+  words(
+    '에스더 다니엘 사무엘 마리아 요셉 다윗 이삭 모세 바울 빛나리 한아름 아름다운 한가람 새봄 기쁨 슬아 우람 으뜸 힘찬 한샘 샛별 꽃님 초롱 푸름 푸른',
+  ),
+);
+
+/** People are called this, and so are posts and businesses. */
+export const ALSO_A_NAME = anyOf('Dean Head Foreman Bank Steel Kitchen Flower');
 
 /** Words of a card that would pass for a name by their syllables alone. */
 export const NOT_NAMES = new Set(
@@ -62,5 +72,9 @@ export const LATIN_GIVEN_NAMES = new Set(
     luis marc marco maria marie mark martin mary matt matthew michael michelle mike mohammed nancy nick nicolas nicole
     oliver olivia patrick paul peter philip pierre rachel rebecca richard robert ryan sam samuel sandra sara sarah scott
     sean simon sophia sophie stefan stephanie stephen steve steven susan thomas tim tom tony victor victoria william
+    ahmad ahmed ali amit anil barbara brad brandon brett carl caroline colin craig dan dave dean deborah derek donald doug
+    douglas dylan ethan fiona fred graham gregory heather hugh jeffrey jeremy jerry jordan katherine keith kenneth kyle larry
+    lauren leo liam louis luca luke margaret markus megan melissa muhammad natalie nathan neil nicholas pamela patricia
+    rahul raj rajesh raymond roger ronald roy russell sanjay sharon stuart takashi terry timothy todd tyler vincent walter wayne
   `),
 );

@@ -20,6 +20,7 @@ export const TRADE_WORDS = `
   모터스 렌터카 렌트카 카센터 공업사 타이어 여행사 투어 호텔 리조트 펜션 웨딩 플라워 꽃집 화원 헤어 미용실 살롱 네일 뷰티 안경
   카페 커피 베이커리 제과 떡집 식당 가든 횟집 갈비 국밥 치킨 피자 분식 반점 주점 포차 한우 정육점 마트 백화점 스토어 샵 세탁
   피트니스 필라테스 요가 태권도 체육관 골프 익스프레스 컨설팅 금융 카드 라이프 텔레콤 화장품 코스메틱 사진관
+  순대국 해장국 감자탕 설렁탕 칼국수 막국수 삼계탕 보쌈 족발 냉면 곱창 열쇠 광택 정공 중기 샷시
 `;
 export const TRADE = anyOf(TRADE_WORDS);
 
@@ -36,4 +37,5 @@ export const LATIN_TRADE = anyOf(`
   coffee bakery restaurant kitchen salon hair beauty flower dental fitness shop store korea
   therapeutics pharmaceuticals biosciences robotics semiconductor aerospace automotive marine textiles enterprises investments
   architects advisors consultants contractors builders plumbing roofing landscaping catering printing photography productions
+  books gym pilates yoga
 `);

@@ -13,7 +13,7 @@ export const RANK_WORDS = `
   주무관 사무관 서기관 이사관 주사 주사보 서기 연구관 연구사 장학사 장학관 조사관 수사관 감독관 담당관 심의관 정책관 보좌관
   비서관 전문관 행정관 장관 차관 청장 구청장 시장 군수 도지사 읍장 면장 동장 의원 국회의원 시의원 구의원 도의원 의장 대사 영사
   순경 경장 경사 경위 경감 경정 총경 경무관 치안감 서장 대장 형사 소방사 소방교 소방장 소방위 소방경 소방령 소방정
-  소위 중위 대위 소령 중령 대령 준장 총장 학장 학과장 학부장 교장 교감 교사 조교 박사과정 석사과정 검사 판사 기자 작가 감독
+  소위 중위 대위 소령 중령 대령 준장 총장 학장 학과장 학부장 교장 교감 교사 조교 박사과정 석사과정 석박사통합과정 검사 판사 기자 작가 감독
   목사 전도사 장로 신부 주지 의사 약사 약국장 코치 사범 셰프 쉐프 오너 마스터 행원 심사역 조사역 심사원 상담원 지배인 조리장 주재원 특파원 논설위원 학예사 사서
   농장주 코디 지국장 지역장 교육장 부서장 셀장 랩장 검사역 전문역 운용역 자문역 상담역 통역사 번역가 실무관 주임교사 수간호사
   하사 중사 원사 준위 중대장 대대장 선교사 권사 집사 수녀 스님
@@ -36,6 +36,7 @@ export const TITLE_MODIFIER = anyOf(`
   전문 위촉 파트너 소속 공인 개업 시니어 주니어 영업 기술 관리 재무 기획 생산 경영 연구 업무 공사 진료 간호 행정 운영 교육 홍보
   마케팅 프로덕트 프로젝트 소프트웨어 백엔드 프론트엔드 데이터 브랜드 콘텐츠 크리에이티브 아트 헤어 오너 박사후
   교무 총무 품질 구매 자재 설계 공무 정비 판매 분양 상담 편집 취재 촬영 사진 보육 임상 외래 집행 상근 등기 운전
+  프리랜서 지방 사회복지 시설 세무 전산 보건 공업 농업 환경
 `);
 
 /** Degrees and licences, which stand in for a title only on a card that has none. */
@@ -45,7 +46,7 @@ export const LATIN_CREDENTIAL = anyOf(
 );
 
 export const TITLE_INITIALS = anyOf(`
-  CEO C.E.O CTO CFO COO CMO CIO CSO CPO CCO CDO CRO CISO CHRO VP SVP EVP AVP GM PM PO PD PL MD AE FC FP RC PB LP FSR RM CD AD
+  CEO C.E.O CTO CFO COO CMO CIO CSO CPO CCO CDO CRO CISO CHRO VP SVP EVP AVP GM TL MC SM PM PO PD PL MD AE FC FP RC PB LP FSR RM CD AD
 `);
 
 export const LATIN_TITLE_MODIFIER = anyOf(
