@@ -14,6 +14,7 @@ import { soundsAlike } from '../spelling/soundsAlike';
 import { INSTITUTION, LATIN_TRADE, TRADE } from '../vocabulary/organisations';
 import { hasLegalForm, isKindAlone, type Phrase } from './phrase';
 import type { Surroundings } from './surroundings';
+import { endingOf } from './wrappedLines';
 
 interface Candidate {
   text: string;
@@ -69,7 +70,7 @@ function endsLargerName({ kind, piece }: Phrase, phrases: Phrase[]): boolean {
   );
 }
 
-/** Each phrase, joined with a legal form or kind of business that is set apart from it (법무법인 above 한빛). */
+/** Each phrase, joined with its second line, or with a legal form or kind of business set apart (법무법인 above 한빛). */
 function candidatesAmong(phrases: Phrase[]): Candidate[] {
   const possible = phrases.filter(
     ({ kind, piece }) => kind !== 'title' && kind !== 'credential' && piece.text.length > 1,
@@ -77,7 +78,13 @@ function candidatesAmong(phrases: Phrase[]): Candidate[] {
   const kinds = possible.filter(
     (phrase) => isKindAlone(phrase.piece.text) || endsLargerName(phrase, possible),
   );
-  const names = possible.filter((phrase) => !kinds.includes(phrase));
+  const endings = new Map(
+    possible
+      .filter(({ kind }) => kind === 'organisation')
+      .map((phrase) => [phrase, endingOf(phrase, possible)]),
+  );
+  const attachments = [...kinds, ...endings.values()];
+  const names = possible.filter((phrase) => !attachments.includes(phrase));
   const bare = names.filter(({ kind, piece }) => kind !== 'remark' && !hasLegalForm(piece.text));
   const ownerOf = ({ piece }: Phrase): Piece | undefined =>
     nearest(
@@ -87,7 +94,8 @@ function candidatesAmong(phrases: Phrase[]): Candidate[] {
     );
 
   return names.map((phrase) => {
-    const attached = kinds.filter((kind) => ownerOf(kind) === phrase.piece).slice(0, 1);
+    const ending = endings.get(phrase);
+    const attached = ending ? [ending] : kinds.filter((kind) => ownerOf(kind) === phrase.piece).slice(0, 1);
     const pieces = [withoutEmblem(phrase.piece), ...attached.map(({ piece }) => piece)].sort(inReadingOrder);
     const text = pieces.map((piece) => piece.text).join(' ');
     return {

@@ -1,20 +1,20 @@
 import { bestAbove, type Finding, weigh } from '../evidence';
-import { closeness, continuations, distance, inReadingOrder, onOneRow } from '../layout/neighbours';
+import { closeness, distance, inReadingOrder, onOneRow } from '../layout/neighbours';
 import { hasHangul, type Piece, weakestReading } from '../layout/pieces';
 import { LATIN_LINE_OF_WORK, LINE_OF_WORK, LOOSE_KOREAN_UNIT } from '../vocabulary/departments';
 import { hasLegalForm, type Phrase } from './phrase';
+import { endingOf } from './wrappedLines';
 
 /** How the names of jobs end, for those that no list holds. */
 const LIKE_A_TITLE =
   /^[가-힣 ]{1,9}(?:[사장관원가인자터너저러]|스트)$|^[A-Za-z ]{3,30}(?:er|or|ist|ant|ian)$/;
 const LIKE_A_DEPT = new RegExp(
-  `..(?:${LOOSE_KOREAN_UNIT}|위원회|현장| institute)$|${LINE_OF_WORK}(?: ?담당| ?총괄)?$|\\b${LATIN_LINE_OF_WORK}$`,
+  `..(?:${LOOSE_KOREAN_UNIT}|위원회|현장| institute)$|^cent(?:er|re) for |${LINE_OF_WORK}(?: ?담당| ?총괄)?$|\\b${LATIN_LINE_OF_WORK}$`,
   'i',
 );
 const HELP_DESK = /^(?:고객|고객상담|콜|상담|A\/?S) ?센터$/;
 /** A name in Hanja beside the title is read as faint Hangul. */
 const NOT_HANJA = 0.8;
-const UNFINISHED = / (?:of|at|for|and|&)$/;
 
 const nearAny = (piece: Piece, anchors: Piece[]): number =>
   Math.max(0, ...anchors.map((anchor) => closeness(piece, anchor)));
@@ -53,12 +53,7 @@ export function chooseTitle(phrases: Phrase[], name: Piece[], isKorean: boolean)
   if (!chosen) return undefined;
 
   const unsure = chosen.kind !== 'title' || nearAny(chosen.piece, name) === 0;
-  const [ending] = UNFINISHED.test(chosen.piece.text)
-    ? continuations(
-        chosen.piece,
-        phrases.map(({ piece }) => piece),
-      )
-    : [];
+  const ending = endingOf(chosen, phrases)?.piece;
   if (ending) return { value: `${chosen.piece.text} ${ending.text}`, pieces: [chosen.piece, ending], unsure };
   const pieces = withNeighbours(
     chosen,

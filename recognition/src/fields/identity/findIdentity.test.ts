@@ -27,6 +27,7 @@ describe('the name', () => {
     ['#Blue Harbour ¶¶¶ #Jürgen Brandstätter ¶ Managing Director', 'Jürgen Brandstätter'],
     ['#박에스더 ¶ 최고기술책임자', '박에스더'],
     ['#Dean Whitlock ¶ Associate Dean', 'Dean Whitlock'],
+    ['#Laura ¶ #Vogel ¶ Art Director', 'Laura Vogel'],
     ['John A. Smith, Ph.D.', 'John A. Smith'],
     ['Founder & CEO SUNWOO DO YUNG', 'SUNWOO DO YUNG'],
   ])('on %s is %s', (sketch, name) => expect(identify(sketch).name.value).toBe(name));
@@ -69,6 +70,15 @@ describe('the company', () => {
     ['주)한빛테크', '(주)한빛테크'],
   ])('on %s is %s', (sketch, company) => {
     expect(identify(`${sketch} ¶¶¶ 대표 ¦ #홍길동`).companyName.value).toBe(company);
+  });
+
+  it.each([
+    'THE UNIVERSITY OF ¶ #QUEENSBURY',
+    'Hanbit Institute of ¶ Science and Technology',
+    'Center for Creative Economy',
+  ])('is the whole of %s', (sketch) => {
+    const { companyName } = identify(`${sketch} ¶¶¶ #Laura Vogel ¶ Manager`, { domainNames: ['uq'] });
+    expect(companyName.value).toBe(sketch.replace(/¶ #?/, ''));
   });
 
   it('is unsure when the card names two', () => {

@@ -13,6 +13,7 @@ import { chooseName } from './chooseName';
 import { chooseDept, chooseTitle } from './chooseRole';
 import { phrasesOf } from './phrases';
 import type { Surroundings } from './surroundings';
+import { withStackedName } from './wrappedLines';
 
 export interface Identity {
   findings: Record<'name' | 'companyName' | 'title' | 'dept', Finding | undefined>;
@@ -42,7 +43,8 @@ function repairAll(lines: Piece[]): Piece[] {
 }
 
 /** Who the card is for: the name first, as it anchors the rest, then company, title and department. */
-export function findIdentity(asRead: Piece[], card: Surroundings): Identity {
+export function findIdentity(print: Piece[], card: Surroundings): Identity {
+  const asRead = withStackedName(print, card);
   const { name, latinName, rest: lines } = chooseName(repairAll(asRead), card);
   const person = name?.pieces ?? [];
   const parsed = lines.map((line) => ({ line, phrases: phrasesOf(respell(line, KNOWN_WORDS, FAINT)) }));

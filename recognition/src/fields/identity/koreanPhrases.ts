@@ -15,11 +15,11 @@ import {
 import { anyOf } from '../vocabulary/words';
 import { hasLegalForm, type Phrase } from './phrase';
 
-const TITLE = `(?:${TITLE_MODIFIER} ?){0,3}(?:${RANK}|[가-힣A-Z]{0,6}?${OCCUPATION}|(?<![A-Za-z])${TITLE_INITIALS})`;
+const TITLE = `(?:${TITLE_MODIFIER} ?){0,3}(?:${RANK}(?: ?(?:직무대행|직무대리|권한대행|대우))?|[가-힣A-Z]{0,6}?${OCCUPATION}|(?<![A-Za-z])${TITLE_INITIALS})`;
 const IS_TITLE = new RegExp(`^${TITLE}$`);
 /** Titles taken from English come in two words: 커뮤니티 리드. */
 const BORROWED_TITLE =
-  /^(?:\S{4,}|(?:수석|책임|선임|시니어) \S+) (?:리드|매니저|디자이너|엔지니어|디렉터|컨설턴트|마케터|오너|플래너|\S+스트)$/;
+  /^(?:\S{4,}|[A-Z]{2,3}|(?:수석|책임|선임|시니어) \S+) (?:리드|매니저|디자이너|엔지니어|디렉터|컨설턴트|마케터|오너|플래너|\S+스트)$/;
 const IS_RANK = new RegExp(`^${RANK}$`);
 const HEAD_OF_UNIT = new RegExp(`(?<=\\S{2})${HEADED_UNIT}장$`);
 const IS_CREDENTIAL = new RegExp(`${KOREAN_CREDENTIAL}$`);

@@ -12,7 +12,8 @@ const IS_DEPT = new RegExp(
   'i',
 );
 const IS_INSTITUTION = new RegExp(`\\b${LATIN_INSTITUTION}\\b`, 'i');
-const PUBLIC_BODY = /^(?:city|county|town|state) of |. (?:police|fire) department$|. medical cent(?:er|re)$/i;
+const PUBLIC_BODY =
+  /^(?:city|county|town|state) of |^cent(?:er|re) for |. (?:police|fire) department$|. medical cent(?:er|re)$/i;
 const BOAST =
   /\b(?:your|our|we|best|trusted|no\.? ?1)\b|\b(?:global|world) (?:leader|partner)\b|^the |head office/i;
 const TITLE_THEN_DEPT = new RegExp(
@@ -23,7 +24,10 @@ const TITLE_AT_FIRM = new RegExp(
   ` (?:at|@) (?<=\\b(?:${LATIN_TITLE}|${TITLE_INITIALS}) \\S+ )(?!law\\b|large\\b)(?=\\w)`,
   'i',
 );
-const DEPT_THEN_TITLE = new RegExp(`^.+ ${LATIN_UNIT}\\.? (?!lead|head)(?=.*\\b${LATIN_TITLE}$)`, 'i');
+const DEPT_THEN_TITLE = new RegExp(
+  `^.+(?<!front|back|box|data|call) ${LATIN_UNIT}\\.? (?!lead|head)(?=.*\\b${LATIN_TITLE}$)`,
+  'i',
+);
 
 const isTitle = (text: string): boolean => TITLE_WORD.test(text) || INITIALS.test(text);
 
@@ -39,10 +43,13 @@ function kindOf(printed: string): Phrase['kind'] {
 }
 
 const PARTNERS = /^(?:[\p{sc=Latin}']+, ?)+[\p{sc=Latin}']+,? ?(?:&|and )/iu;
+const OF_SEVERAL_FIELDS =
+  /^(?:ministry|department|college|school|faculty|institute) (?:of|for) [a-z ]+(?:, [a-z]+)+,? (?:and|&) [a-z ]+$/i;
 const SUBSIDIARY = /^[\w &.-]+\([A-Za-z .]+\)[A-Za-z .,]+$/;
 
 /** The signs in "Marsh, Okoro & Lind LLP" and "Hanbit (Thailand) Co., Ltd." part nothing. */
-export function isOneFirm(text: string): boolean {
+export function isOneName(text: string): boolean {
+  if (OF_SEVERAL_FIELDS.test(text)) return true;
   return (PARTNERS.test(text) || SUBSIDIARY.test(text)) && hasLegalForm(text) && !isTitle(text);
 }
 

@@ -5,7 +5,7 @@ import { KOREAN_UNIT, LINE_OF_WORK, LOOSE_KOREAN_UNIT } from '../vocabulary/depa
 import { TRADE } from '../vocabulary/organisations';
 import { TERRITORY } from '../vocabulary/places';
 import { koreanPhrases } from './koreanPhrases';
-import { isOneFirm, latinPhrases } from './latinPhrases';
+import { isOneName, latinPhrases } from './latinPhrases';
 import type { Phrase } from './phrase';
 
 const SEPARATOR = new RegExp(
@@ -26,7 +26,7 @@ const PHRASE_GAP = 1.7;
 
 /** Cuts a line at its separators and wide gaps. */
 function chunksOf(line: Piece): Piece[] {
-  if (isOneFirm(line.text)) return [line];
+  if (isOneName(line.text)) return [line];
   const cuts = [
     ...[...line.text.matchAll(SEPARATOR)].map(({ index }) => index),
     ...wideGaps(line, PHRASE_GAP),

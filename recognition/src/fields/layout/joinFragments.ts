@@ -26,7 +26,7 @@ function carriesOn(line: Piece, next: Piece): boolean {
   );
 }
 
-export function joined(line: Piece, next: Piece): Piece {
+function joined(line: Piece, next: Piece): Piece {
   const top = Math.min(line.box.top, next.box.top);
   const left = Math.min(line.box.left, next.box.left);
   const width = Math.max(rightOf(line.box), rightOf(next.box)) - left;
@@ -37,6 +37,13 @@ export function joined(line: Piece, next: Piece): Piece {
     centres: [...line.centres, (rightOf(line.box) + next.box.left) / 2, ...next.centres],
     box: { left, top, width, height },
   };
+}
+
+/** The lines, with `second` carried on from `first` as one line. */
+export function withJoined(lines: Piece[], first: Piece, second: Piece): Piece[] {
+  return lines
+    .filter((line) => line !== second)
+    .map((line) => (line === first ? joined(first, second) : line));
 }
 
 /** Where two boxes overlap, the last character of one is read again as the first of the next. */

@@ -1,6 +1,6 @@
 import { correctField } from '@inyeon/contract';
 import type { Finding } from '../evidence';
-import { joined } from '../layout/joinFragments';
+import { withJoined } from '../layout/joinFragments';
 import { continuations } from '../layout/neighbours';
 import { type Match, type Piece, type Search, slice, takeAll } from '../layout/pieces';
 import { MESSENGER } from '../vocabulary/decoys';
@@ -75,10 +75,7 @@ function unwrapped(pieces: Piece[]): Piece[] {
     const second = continuations(first, pieces).find(({ text }) =>
       WRAPPED_AT_SIGN.test(`${first.text}\n${text}`),
     );
-    if (second)
-      return pieces
-        .filter((piece) => piece !== second)
-        .map((piece) => (piece === first ? joined(first, second) : piece));
+    if (second) return withJoined(pieces, first, second);
   }
   return pieces;
 }

@@ -28,5 +28,5 @@ export const LATIN_LINE_OF_WORK = anyOf(`
   sales marketing engineering operations finance accounting resources development research r&d planning strategy purchasing
   procurement production manufacturing quality assurance affairs relations communications support success service legal
   compliance administration management business export logistics design technology product corporate overseas
-  platform infrastructure security partnerships acquisition banking audit advisory exports
+  platform infrastructure security partnerships acquisition banking audit advisory exports supply_chain
 `);

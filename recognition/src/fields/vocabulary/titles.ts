@@ -46,7 +46,7 @@ export const LATIN_CREDENTIAL = anyOf(
 );
 
 export const TITLE_INITIALS = anyOf(`
-  CEO C.E.O CTO CFO COO CMO CIO CSO CPO CCO CDO CRO CISO CHRO VP SVP EVP AVP GM TL MC SM PM PO PD PL MD AE FC FP RC PB LP FSR RM CD AD
+  CEO C.E.O CTO CFO COO CMO CIO CSO CPO CCO CDO CRO CISO CHRO V.P VP SVP EVP AVP GM TL MC SM PM PO PD PL MD AE FC FP RC PB LP FSR RM CD AD
 `);
 
 export const LATIN_TITLE_MODIFIER = anyOf(
@@ -64,6 +64,7 @@ export const LATIN_TITLE = anyOf(`
   intern staff expert proprietor superintendent foreman estimator underwriter actuary appraiser paralegal notary economist
   interpreter translator illustrator copywriter publisher correspondent merchandiser practitioner veterinarian electrician
   detective sergeant lieutenant captain colonel commander commissioner mayor senator minister registrar librarian clerk trainee
+  mgr asst exec
   directeur directrice responsable gérant gérante ingénieur chargé chargée avocat avocate gerente directora direttore
 `);
 
