@@ -23,6 +23,7 @@ describe('findAddresses', () => {
     '88 Elm ¶ Northampton, MA 01060',
     '인천 남동구 남동서로 22 ¶ 남동공단 86B 3L',
     '대전 유성구 테크노2로 187 ¶ 미건월드 2차 B-315',
+    'Office 305, Marina Plaza ¶ P.O. Box 4410, Dubai',
     '40 Hay St ¶ Subiaco WA 6008',
   ])('reads %s whole', (sketch) => expect(addressesOn(sketch)).toEqual([sketch.replaceAll(' ¶', '')]));
 

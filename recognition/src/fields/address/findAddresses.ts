@@ -18,7 +18,12 @@ import { anyOf, words } from '../vocabulary/words';
 import { addressParts, koreanAddressStart } from './addressParts';
 
 const OFFICE = `(?:${HEAD_OFFICE}|(?:[가-힣\\d]{1,4} ?|[a-z&]+ )?${OTHER_OFFICE})(?![a-z])`;
-const LABEL = new RegExp(`^(?:[[(]?(?:${OFFICE}|${ADDRESS_LABEL}(?![a-z]))[ .:)\\]|/·]*)+`, 'i');
+/** Here the word is part of the address. In Korea such a number is the building's. */
+const NUMBERED_OFFICE = 'office (?:no\\b|#|\\d+,(?! ?\\S+(?:ro|gil)\\b))';
+const LABEL = new RegExp(
+  `^(?!${NUMBERED_OFFICE})(?:[[(]?(?:${OFFICE}|${ADDRESS_LABEL}(?![a-z]))[ .:)\\]|/·]*)+`,
+  'i',
+);
 const LETTER_OR_ICON =
   /^[^\d\s#([우][ .:)|]+(?!O\.? ?Box)|^A(?=\d{2,} [A-Z가-힣])|^[가-힣](?=[\dA-Z#][^가-힣]*$)/;
 const IS_HEAD_OFFICE = new RegExp(`^\\W*${HEAD_OFFICE}`, 'i');

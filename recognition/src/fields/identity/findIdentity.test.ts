@@ -28,6 +28,8 @@ describe('the name', () => {
     ['#박에스더 ¶ 최고기술책임자', '박에스더'],
     ['#Dean Whitlock ¶ Associate Dean', 'Dean Whitlock'],
     ['#Laura ¶ #Vogel ¶ Art Director', 'Laura Vogel'],
+    ['#Khalid AI Farsi ¶ AI Engineer', 'Khalid Al Farsi'],
+    ['#TRAN THI MINH HA ¶ Accountant', 'TRAN THI MINH HA'],
     ['John A. Smith, Ph.D.', 'John A. Smith'],
     ['Founder & CEO SUNWOO DO YUNG', 'SUNWOO DO YUNG'],
   ])('on %s is %s', (sketch, name) => expect(identify(sketch).name.value).toBe(name));
@@ -79,6 +81,11 @@ describe('the company', () => {
   ])('is the whole of %s', (sketch) => {
     const { companyName } = identify(`${sketch} ¶¶¶ #Laura Vogel ¶ Manager`, { domainNames: ['uq'] });
     expect(companyName.value).toBe(sketch.replace(/¶ #?/, ''));
+  });
+
+  it('begins with Al or AI as its domain does', () => {
+    expect(identify('#AI Safa LLC', { domainNames: ['alsafa'] }).companyName.value).toBe('Al Safa LLC');
+    expect(identify('#AI Vista LLC', { domainNames: ['aivista'] }).companyName.value).toBe('AI Vista LLC');
   });
 
   it('is unsure when the card names two', () => {

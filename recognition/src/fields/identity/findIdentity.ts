@@ -4,6 +4,7 @@ import { type Piece, replaceIn } from '../layout/pieces';
 import { dictionaryOf, repairLatinWords } from '../spelling/latinWords';
 import { respell } from '../spelling/syllables';
 import { LATIN_LINE_OF_WORK, LATIN_UNIT, LINE_OF_WORK_WORDS } from '../vocabulary/departments';
+import { LATIN_GIVEN_NAMES } from '../vocabulary/names';
 import { INSTITUTION_WORDS, LATIN_INSTITUTION, LATIN_TRADE, TRADE_WORDS } from '../vocabulary/organisations';
 import { PROVINCE_WORDS } from '../vocabulary/places';
 import { LATIN_TITLE, LATIN_TITLE_MODIFIER, OCCUPATION_WORDS, RANK_WORDS } from '../vocabulary/titles';
@@ -11,6 +12,7 @@ import { words } from '../vocabulary/words';
 import { chooseCompany } from './chooseCompany';
 import { chooseName } from './chooseName';
 import { chooseDept, chooseTitle } from './chooseRole';
+import { BUSINESS_WORD } from './nameShapes';
 import { phrasesOf } from './phrases';
 import type { Surroundings } from './surroundings';
 import { withStackedName } from './wrappedLines';
@@ -34,18 +36,30 @@ const LATIN_WORDS = dictionaryOf(
 /** ㈜ is so small that a bracket or the syllable itself is often misread. */
 const MISREAD_JU = /[([{][주추쥬수][)\]}]|^[주쥐]\)|^\(주(?![식소차말문)])|\(주$/g;
 
-function repairAll(lines: Piece[]): Piece[] {
+/** The Arabic article and the abbreviation look the same. A given name before it, or the e-mail address, tells them apart. */
+function withArabicArticle(line: Piece, { mailbox, domainNames }: Surroundings): Piece {
+  const isPerson = LATIN_GIVEN_NAMES.has(line.text.replace(/ .*/, '').toLowerCase());
+  return replaceIn(line, /\bAI[ -][A-Z][a-z]+/g, (read) => {
+    const asArticle = read.replace('AI', 'Al');
+    const isOnline = [mailbox, ...domainNames].some((name) => name.includes(lettersAndDigits(asArticle)));
+    return isOnline || (isPerson && !BUSINESS_WORD.test(line.text)) ? asArticle : read;
+  });
+}
+
+function repairAll(lines: Piece[], card: Surroundings): Piece[] {
   // Capitals tell I from L, so a wordmark settles the same word in lower case.
   const capitals = dictionaryOf(lines.flatMap(({ text }) => text.match(/\b[A-Z]+\b/g) ?? []).join());
-  return lines.map((line) =>
-    replaceIn(repairLatinWords(respell(line, LONG_WORDS), LATIN_WORDS, capitals), MISREAD_JU, () => '(주)'),
-  );
+  return lines
+    .map((line) =>
+      replaceIn(repairLatinWords(respell(line, LONG_WORDS), LATIN_WORDS, capitals), MISREAD_JU, () => '(주)'),
+    )
+    .map((line) => withArabicArticle(line, card));
 }
 
 /** Who the card is for: the name first, as it anchors the rest, then company, title and department. */
 export function findIdentity(print: Piece[], card: Surroundings): Identity {
   const asRead = withStackedName(print, card);
-  const { name, latinName, rest: lines } = chooseName(repairAll(asRead), card);
+  const { name, latinName, rest: lines } = chooseName(repairAll(asRead, card), card);
   const person = name?.pieces ?? [];
   const parsed = lines.map((line) => ({ line, phrases: phrasesOf(respell(line, KNOWN_WORDS, FAINT)) }));
   const { company, rest } = chooseCompany(

@@ -70,7 +70,7 @@ function costOfCut(name: Piece, neighbour: Phrase | undefined, joint: string): n
 /** Whether a capitalised word that is no business's stands right beside the stretch. */
 function leavesOutAWord(text: string, { start, end }: Stretch): boolean {
   const neighbours = [
-    /[A-Z][A-Za-z]{3,} $/.exec(text.slice(0, start)),
+    /[A-Z][A-Za-z]{3,} (?:(?:Thi|THI|Van|VAN) )?$/.exec(text.slice(0, start)),
     /^ [A-Z][A-Za-z]{3,}/.exec(text.slice(end)),
   ];
   return neighbours.some((word) => word && !BUSINESS_WORD.test(word[0]));

@@ -10,6 +10,7 @@ import {
   COMMON_SURNAMES,
   LATIN_GIVEN_NAMES,
   LATIN_SURNAMES,
+  NAME_PARTICLES,
   NOT_NAMES,
   OTHER_GIVEN_SYLLABLES,
   OTHER_SURNAMES,
@@ -80,7 +81,7 @@ export function asLatinName(name: string): number {
   const plainWords = hasGivenName ? name.replace(AMBIGUOUS_WORD, '') : name;
   return weigh([
     [parts.length > 1, 1.5],
-    [parts.length > 3, -1],
+    [parts.filter((part) => !NAME_PARTICLES.has(part)).length > 3, -1],
     [parts.some((part) => LATIN_SURNAMES.has(part)), 2],
     [hasGivenName, 2],
     [/^(?:Dr|Prof|Mr|Ms|Mrs)\b| [A-Z]\. /.test(name), 1.5],

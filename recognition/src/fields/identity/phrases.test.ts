@@ -39,6 +39,7 @@ it.each([
   ['Front Office Manager', 'title Front Office Manager'],
   ['V.P. of Engineering', 'title V.P. of Engineering'],
   ['본부장 직무대행', 'title 본부장 직무대행'],
+  ['웨딩 플래너', 'title 웨딩 플래너'],
   ['HR 매니저', 'title HR 매니저'],
   ['Sales Team Leader', 'title Sales Team Leader'],
   ['Co-Founder & CEO, Ph.D.', 'title Co-Founder & CEO; credential Ph.D.'],

@@ -1,7 +1,12 @@
 import type { CountryCode } from '@inyeon/contract';
 import { bestOf } from '../../statistics';
 import { weigh } from '../evidence';
-import { COUNTRIES, POSTCODE_SHAPES, PROVINCES_BY_AREA_CODE } from '../vocabulary/places';
+import {
+  COUNTRIES,
+  POSTCODE_SHAPES,
+  PROVINCES_BY_AREA_CODE,
+  SEOUL_DISTRICT_WORDS,
+} from '../vocabulary/places';
 import { anyOf } from '../vocabulary/words';
 
 const SIGNS = COUNTRIES.map(({ code, callingCode, domain, places }) => ({
@@ -37,8 +42,10 @@ const PROVINCES = Object.entries(PROVINCES_BY_AREA_CODE).map(([areaCode, names])
   pattern: new RegExp(`${anyOf(names)} ?[가-힣]{1,4}[시군구]`),
 }));
 
+const AREAS = [...PROVINCES, { areaCode: '02', pattern: new RegExp(anyOf(SEOUL_DISTRICT_WORDS)) }];
+
 /** The area code that a local shop leaves off: that of its other numbers, or else of its address. */
 export function areaCodeOf(print: string): string | undefined {
   const printed = /(?<![\d-])(02|0[3-6][1-5])[). -]+\d{3,4}[. -]+\d{4}/.exec(print);
-  return printed?.[1] ?? PROVINCES.find(({ pattern }) => pattern.test(print))?.areaCode;
+  return printed?.[1] ?? AREAS.find(({ pattern }) => pattern.test(print))?.areaCode;
 }

@@ -60,6 +60,7 @@ describe('numbers', () => {
 
   it('take a missing area code from another number or the address', () => {
     expect(numbersOn('TEL (042)345-6789 FAX 345-6780')).toEqual({ phone, fax });
+    expect(numbersOn('마포구 양화로 1 ¶ 전화 345-6789')).toEqual({ phone: '+8223456789' });
     expect(numbersOn('대전 서구 청사로 1 ¶ 전화 345-6789')).toEqual({ phone });
   });
 

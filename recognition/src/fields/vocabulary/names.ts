@@ -62,6 +62,9 @@ export const LATIN_SURNAMES = new Set(
   `),
 );
 
+/** They make a name longer without making it less like one. */
+export const NAME_PARTICLES = new Set(words('van von der den de da dos del la al el bin binti thi'));
+
 export const LATIN_GIVEN_NAMES = new Set(
   words(`
     aaron adam alan alex alexander alice amanda amy andrea andreas andrew andy angela ann anna anne anthony antonio ashley
@@ -72,7 +75,7 @@ export const LATIN_GIVEN_NAMES = new Set(
     luis marc marco maria marie mark martin mary matt matthew michael michelle mike mohammed nancy nick nicolas nicole
     oliver olivia patrick paul peter philip pierre rachel rebecca richard robert ryan sam samuel sandra sara sarah scott
     sean simon sophia sophie stefan stephanie stephen steve steven susan thomas tim tom tony victor victoria william
-    ahmad ahmed ali amit anil barbara brad brandon brett carl caroline colin craig dan dave dean deborah derek donald doug
+    abdullah khalid omar ahmad ahmed ali amit anil barbara brad brandon brett carl caroline colin craig dan dave dean deborah derek donald doug
     douglas dylan ethan fiona fred graham gregory heather hugh jeffrey jeremy jerry jordan katherine keith kenneth kyle larry
     lauren leo liam louis luca luke margaret markus megan melissa muhammad natalie nathan neil nicholas pamela patricia
     rahul raj rajesh raymond roger ronald roy russell sanjay sharon stuart takashi terry timothy todd tyler vincent walter wayne

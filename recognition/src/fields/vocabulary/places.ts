@@ -26,11 +26,17 @@ export const PROVINCE = anyOf(PROVINCE_WORDS);
 
 const withEnding = (ending: string, stems: string): string => stems.replace(/[가-힣]+/g, `$&${ending}`);
 
+/** Those whose name no other city uses. */
+export const SEOUL_DISTRICT_WORDS = withEnding(
+  '구',
+  '종로 용산 성동 광진 동대문 중랑 성북 강북 도봉 노원 은평 서대문 마포 양천 구로 금천 영등포 동작 관악 서초 강남 송파 강동',
+);
+
 export const DISTRICT_WORDS = [
+  SEOUL_DISTRICT_WORDS,
   withEnding(
     '구',
-    `종로 중 용산 성동 광진 동대문 중랑 성북 강북 도봉 노원 은평 서대문 마포 양천 강서 구로 금천 영등포 동작 관악 서초 강남 송파 강동
-    동 서 남 북 영도 부산진 동래 해운대 사하 금정 연제 수영 사상 수성 달서 미추홀 연수 남동 부평 계양 제물포 영종 검단 광산 유성
+    `중 강서 동 서 남 북 영도 부산진 동래 해운대 사하 금정 연제 수영 사상 수성 달서 미추홀 연수 남동 부평 계양 제물포 영종 검단 광산 유성
     대덕 장안 권선 팔달 영통 수정 중원 분당 만안 동안 원미 소사 오정 상록 단원 덕양 일산동 일산서 처인 기흥 수지 상당 서원 흥덕
     청원 동남 서북 완산 덕진 의창 성산 마산합포 마산회원 진해`,
   ),
