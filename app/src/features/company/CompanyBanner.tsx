@@ -22,7 +22,9 @@ export function CompanyBanner({ company, detail, children }: CompanyBannerProps)
   return (
     <View className="overflow-hidden rounded-panel">
       <DawnPanel className="-mb-1 h-[92px] wide:h-40">
-        <View className="flex-1">{company.bgUrl ? <MediaImage path={company.bgUrl} className="flex-1" /> : <Hills />}</View>
+        <View className="flex-1">
+          {company.bgUrl ? <MediaImage path={company.bgUrl} className="flex-1" /> : <Hills />}
+        </View>
       </DawnPanel>
       <View className="min-h-16 flex-row items-center gap-3 bg-block py-2 pl-3 pr-1">
         <CompanyLogo company={company} />

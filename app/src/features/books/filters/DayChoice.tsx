@@ -16,12 +16,10 @@ function typedDays(t: TFunction): z.ZodType<DayRange, Required<DayRange>> {
     .trim()
     .refine((text) => !text || readDay(text), t('books.filter.notADay'))
     .transform((text) => readDay(text) ?? undefined);
-  return z
-    .object({ from: day, to: day })
-    .refine(({ from, to }) => !from || !to || from <= to, {
-      path: ['to'],
-      error: t('books.filter.endsBeforeStart'),
-    });
+  return z.object({ from: day, to: day }).refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: t('books.filter.endsBeforeStart'),
+  });
 }
 
 export function DayChoice({ onChoose }: { onChoose: (days: DayRange) => void }): ReactNode {
