@@ -6,7 +6,7 @@ import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { useStoredState } from '../../services/storage/hooks';
@@ -28,6 +28,10 @@ const LAST_MODE = {
   schema: z.object({ mode: z.enum(MODES) }),
   initial: { mode: MODES[0] },
 };
+
+// Unzoomed, a card fills the guide at 10 cm, and an iPhone Pro focuses only from 20. iOS raises its greatest
+// zoom to this power, which gives about 2×. Android multiplies instead, so no one value suits its phones.
+const ZOOM = Platform.select({ ios: 0.15 });
 
 export function LiveCamera({ onBroken }: { onBroken: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -79,6 +83,7 @@ export function LiveCamera({ onBroken }: { onBroken: () => void }): ReactNode {
           <CameraView
             ref={camera}
             style={StyleSheet.absoluteFill}
+            zoom={ZOOM}
             enableTorch={torch}
             onCameraReady={() => setReady(true)}
             onMountError={onBroken}
