@@ -11,7 +11,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { onAndroidBack } from '../../navigation/onAndroidBack';
 import { BOOK_ORDERS } from '../../services/cards/bookQuery';
 import { useOpenRequestCount } from '../../services/cards/counts';
 import { Checkbox } from '../../ui/Checkbox';
@@ -142,16 +143,7 @@ function SelectingBar({ selection }: { selection: Selection }): ReactNode {
   const { t } = useTranslation();
   const { end } = selection;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        end();
-        return true;
-      });
-      return () => back.remove();
-    }, [end]),
-  );
+  useFocusEffect(useCallback(() => onAndroidBack(end), [end]));
 
   return (
     <TopBar close title={t('books.select.count', { count: selection.cards.length })} onBack={end}>
