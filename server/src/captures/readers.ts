@@ -5,7 +5,7 @@ import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import type { RecognitionFailure } from '@inyeon/contract';
 import type { RecognisedCard } from '@inyeon/recognition';
-import { RECOGNISER_ENVIRONMENT } from '@inyeon/recognition/environment';
+import { RECOGNISER_ENVIRONMENT, RECOGNISER_FLAGS } from '@inyeon/recognition/environment';
 import { LoggableError } from '../log';
 import { TYPESCRIPT_FLAGS } from '../typescriptFlags';
 
@@ -31,7 +31,7 @@ class Reader {
 
   constructor(script: string, threads: number) {
     this.child = fork(script, [String(threads)], {
-      execArgv: TYPESCRIPT_FLAGS,
+      execArgv: [...TYPESCRIPT_FLAGS, ...RECOGNISER_FLAGS],
       env: { ...process.env, ...RECOGNISER_ENVIRONMENT },
       serialization: 'advanced',
     });
