@@ -4,7 +4,7 @@ import { PHONE, launchOptions } from './support/chromium';
 export default defineConfig({
   testMatch: '**/*.test.ts',
   outputDir: '../../test-results',
-  workers: 1,
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

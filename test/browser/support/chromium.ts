@@ -23,6 +23,23 @@ function findChromium() {
   return path;
 }
 
+// The address bar's pop-ups cost each new window a second of CPU. This list takes the place of Playwright's own.
+const UNWANTED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'AimEnabled',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'Translate',
+];
+
 /** Chromium, with a camera that shows a photo from dev/cards. */
 export function launchOptions(card = 'construction') {
   const film = join(ROOT, '.cache', `${card}.mjpeg`);
@@ -30,7 +47,12 @@ export function launchOptions(card = 'construction') {
   copyFileSync(samplePath(card), film);
   return {
     executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`],
+    args: [
+      '--disable-gpu',
+      `--disable-features=${UNWANTED_FEATURES.join()}`,
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${film}`,
+    ],
   };
 }
 
