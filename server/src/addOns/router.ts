@@ -1,7 +1,7 @@
 import { ApiError, LIMITS } from '@inyeon/contract';
 import type { AddOn, Page } from '@inyeon/contract';
 import { eq } from 'drizzle-orm';
-import { requireOwnImage } from '../admin/media';
+import { attachPicture } from '../admin/pictures';
 import { administer, ownRow } from '../admin/scope';
 import type { Queries } from '../db/database';
 import { found } from '../db/queries';
@@ -19,7 +19,7 @@ const create = asMember.addOns.create.handler(({ context: { db, member }, input 
   administer(db, member, async (tx) => {
     const { items } = await tilesOf(tx, member.companyId);
     if (items.length >= LIMITS.addOns) throw new ApiError('too_many_add_ons');
-    await requireOwnImage(tx, member, input.iconUrl, null);
+    await attachPicture(tx, member, input.iconUrl, null);
     const order = (items.at(-1)?.order ?? -1) + 1;
     return found(
       await tx
@@ -30,12 +30,14 @@ const create = asMember.addOns.create.handler(({ context: { db, member }, input 
   }),
 );
 
-const replace = asMember.addOns.replace.handler(async ({ context: { db, member }, input }) => {
-  const chosen = ownRow(addOns, member, input.id);
-  const { iconUrl } = found(await db.select().from(addOns).where(chosen));
-  await requireOwnImage(db, member, input.iconUrl, iconUrl);
-  return found(await db.update(addOns).set(input).where(chosen).returning());
-});
+const replace = asMember.addOns.replace.handler(({ context: { db, member }, input }) =>
+  administer(db, member, async (tx) => {
+    const chosen = ownRow(addOns, member, input.id);
+    const { iconUrl } = found(await tx.select().from(addOns).where(chosen));
+    await attachPicture(tx, member, input.iconUrl, iconUrl);
+    return found(await tx.update(addOns).set(input).where(chosen).returning());
+  }),
+);
 
 const reorder = asMember.addOns.reorder.handler(({ context: { db, member }, input }) =>
   administer(db, member, async (tx) => {

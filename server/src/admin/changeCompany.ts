@@ -5,15 +5,15 @@ import type { UserRow } from '../company/tables';
 import type { Database } from '../db/database';
 import { found } from '../db/queries';
 import { record } from '../records/record';
-import { requireOwnImage } from './media';
+import { attachPicture } from './pictures';
 import { administer } from './scope';
 
 export function changeCompany(db: Database, admin: UserRow, change: CompanyChange): Promise<Company> {
   const own = eq(companies.id, admin.companyId);
   return administer(db, admin, async (tx) => {
     const before = found(await tx.select().from(companies).where(own));
-    await requireOwnImage(tx, admin, change.logoUrl, before.logoUrl);
-    await requireOwnImage(tx, admin, change.bgUrl, before.bgUrl);
+    await attachPicture(tx, admin, change.logoUrl, before.logoUrl);
+    await attachPicture(tx, admin, change.bgUrl, before.bgUrl);
     const values = {
       ...change,
       name: change.name ?? before.name,

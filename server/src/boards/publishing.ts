@@ -8,7 +8,7 @@ import type { UserRow } from '../company/tables';
 import { NOW } from '../db/columns';
 import type { Transaction } from '../db/database';
 import { exclusively, found } from '../db/queries';
-import { findOwnUploads, requireOwnUploads } from '../media/library';
+import { attachUploads, findOwnUploads } from '../media/attaching';
 import type { Services } from '../services';
 import { anonymousCopies } from './anonymousImages';
 import { boards, postAttachments, postReaders, posts } from './tables';
@@ -55,7 +55,7 @@ export async function publishPost(services: Services, author: UserRow, post: New
 
     const recipientIds = await activeColleagues(tx, author, post.recipientIds);
     await addReaders(tx, created.id, [author.id, ...recipientIds]);
-    const files = copies || (await requireOwnUploads(tx, author, post.attachmentKeys));
+    const files = copies || (await attachUploads(tx, author, post.attachmentKeys));
     if (files.length > 0)
       await tx
         .insert(postAttachments)

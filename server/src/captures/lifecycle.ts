@@ -8,7 +8,8 @@ import type { Database, Queries, Transaction } from '../db/database';
 import { exclusively, found } from '../db/queries';
 import type { Upload } from '../http/upload';
 import { inspectImage } from '../media/inspectImage';
-import { eraseMedia, requireOwnUploads, storeUpload } from '../media/library';
+import { attachUploads } from '../media/attaching';
+import { eraseMedia, storeUpload } from '../media/library';
 import type { Services } from '../services';
 import { spendRecognition } from './hourlyLimit';
 import { addJobs, placeInQueue } from './queue';
@@ -79,7 +80,7 @@ async function insertOnce(
     throw new ApiError('batch_full');
   }
   await spendRecognition(tx, member.id);
-  await requireOwnUploads(tx, member, [photoKey]);
+  await attachUploads(tx, member, [photoKey]);
   await addJobs(tx, [created.id]);
   return created;
 }

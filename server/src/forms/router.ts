@@ -8,7 +8,7 @@ import type { Queries } from '../db/database';
 import { pageByTime } from '../db/paging';
 import { byName, found } from '../db/queries';
 import { asMember } from '../http/procedures';
-import { requireOwnUploads } from '../media/library';
+import { attachUploads } from '../media/attaching';
 import { media } from '../media/tables';
 import { formFiles } from './tables';
 
@@ -55,7 +55,7 @@ const list = asMember.forms.list.handler(async ({ context: { db, member }, input
 
 const create = asMember.forms.create.handler(async ({ context: { db, member }, input: { key, folder } }) => {
   await db.transaction(async (tx) => {
-    await requireOwnUploads(tx, member, [key]);
+    await attachUploads(tx, member, [key]);
     await tx
       .insert(formFiles)
       .values({ companyId: member.companyId, folder: tidy(folder), key })

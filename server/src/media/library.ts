@@ -1,6 +1,5 @@
-import { ApiError, LIMITS } from '@inyeon/contract';
+import { LIMITS } from '@inyeon/contract';
 import type { MediaFile } from '@inyeon/contract';
-import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../db/database';
 import { found, isAnyOf } from '../db/queries';
 import type { Upload } from '../http/upload';
@@ -70,32 +69,6 @@ export async function storeJpeg(
 export async function eraseMedia({ db, files }: Storage, keys: string[]): Promise<void> {
   for (const key of keys) await files.remove(key);
   await db.delete(media).where(isAnyOf(media.key, keys));
-}
-
-/** These files in order, which the sweep then passes over until the transaction ends. */
-export async function findOwnUploads(db: Queries, uploader: Uploader, keys: string[]): Promise<MediaRow[]> {
-  const rows = await db
-    .select()
-    .from(media)
-    .where(and(isAnyOf(media.key, keys), eq(media.uploadedBy, uploader.id)))
-    .for('update');
-  const byKey = new Map(rows.map((row) => [row.key, row]));
-  return keys.map((key) => {
-    const row = byKey.get(key);
-    if (!row) throw new ApiError('not_found', { message: 'You have uploaded no file with this key' });
-    return row;
-  });
-}
-
-/** Marks these files as attached and gives them in order. Only its uploader may attach a file to anything. */
-export async function requireOwnUploads(
-  db: Queries,
-  uploader: Uploader,
-  keys: string[],
-): Promise<MediaRow[]> {
-  const rows = await findOwnUploads(db, uploader, keys);
-  await db.update(media).set({ attached: true }).where(isAnyOf(media.key, keys));
-  return rows;
 }
 
 export function toMediaFile({ key, name, sizeBytes, imageType }: MediaRow): MediaFile {

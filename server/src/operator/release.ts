@@ -1,7 +1,5 @@
 import { LIMITS, formatBizNo, parseBizNo } from '@inyeon/contract';
-import { and, eq, isNull } from 'drizzle-orm';
-import { closeCompany, hasActiveStaff } from '../company/departure';
-import { companies } from '../company/tables';
+import { affiliatesOf, closeCompany, hasActiveStaff } from '../company/departure';
 import type { Database } from '../db/database';
 import { exclusively } from '../db/queries';
 import { findOpenCompany } from '../entry/membership';
@@ -17,10 +15,7 @@ export async function releaseBizNo(db: Database, typed: string): Promise<string[
   if (!company) throw new StartError(`No company holds ${formatBizNo(bizNo)}.`);
 
   return exclusively(db, company.id, async (tx) => {
-    const affiliates = await tx
-      .select()
-      .from(companies)
-      .where(and(eq(companies.parentId, company.id), isNull(companies.closedAt)));
+    const affiliates = await affiliatesOf(tx, company.id);
     await closeCompany(tx, company.id);
     const report = [
       `Released ${describe(bizNo, company.name)}. Its data is erased in ${LIMITS.daysUntilErased} days.`,

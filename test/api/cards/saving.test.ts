@@ -73,6 +73,16 @@ test("a colleague's capture or upload cannot be attached, nor a file that is no 
   expect(await save(member, { ...HONG, imageKey })).toMatchObject({ imageKey });
 });
 
+test("a former owner cannot reopen a card's image by attaching it again", async () => {
+  const { admin, member, outsider } = await addOffice(server);
+  const { imageKey } = await save(member, { ...HONG, captureId: (await addCapture(server, member)).id });
+  await admin.api.users.handOver({ id: member.id, toUserId: outsider.id });
+  await expect(save(member, { name: '성춘향', imageKey })).rejects.toMatchObject({ status: 404 });
+  await expect(member.api.forms.create({ key: imageKey, folder: '명함' })).rejects.toMatchObject({
+    status: 404,
+  });
+});
+
 test('a shared card can be left out of My, and returns there once it is private', async () => {
   const { member } = await addOffice(server);
   const { id } = await save(member, { ...HONG, shareScope: 'team', inMyBook: false });

@@ -2,7 +2,7 @@ import { posts } from '@inyeon/server/boards/tables';
 import { daysAgo, exclusively } from '@inyeon/server/db/queries';
 import { formFiles } from '@inyeon/server/forms/tables';
 import { keepHouse } from '@inyeon/server/housekeeping';
-import { requireOwnUploads } from '@inyeon/server/media/library';
+import { attachUploads } from '@inyeon/server/media/attaching';
 import { media } from '@inyeon/server/media/tables';
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
@@ -33,7 +33,7 @@ test('the sweep leaves a day-old upload that is being attached', async () => {
     .set({ createdAt: daysAgo(2) })
     .where(eq(media.key, key));
   await db.transaction(async (tx) => {
-    await requireOwnUploads(tx, admin, [key]);
+    await attachUploads(tx, admin, [key]);
     await keepHouse(server.services);
     await tx.insert(formFiles).values({ companyId: company.id, folder: '총무', key });
   });

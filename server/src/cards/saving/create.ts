@@ -7,7 +7,7 @@ import type { UserRow } from '../../company/tables';
 import type { Transaction } from '../../db/database';
 import { insertMany } from '../../db/insertMany';
 import { found } from '../../db/queries';
-import { requireOwnUploads } from '../../media/library';
+import { attachUploads } from '../../media/attaching';
 import { creditNewCards } from '../../points/ledger';
 import { addToShareLists } from '../sharing/shareLists';
 import { cards } from '../tables';
@@ -70,7 +70,7 @@ async function imagesFor(
   { captureId, imageKey }: NewCard,
 ): Promise<Partial<CardToInsert> | null> {
   if (captureId) return finishCapture(tx, owner, captureId, id);
-  if (imageKey && !found(await requireOwnUploads(tx, owner, [imageKey])).imageType)
+  if (imageKey && !found(await attachUploads(tx, owner, [imageKey])).imageType)
     throw new ApiError('not_an_image');
   return { imageKey };
 }
