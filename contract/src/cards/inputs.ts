@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { Id, Instant, LongText, ShortText } from '../api/values';
+import { Id, Instant, InstantInQuery, LongText, ShortText } from '../api/values';
 import { CONTACT_FIELDS } from '../contact/fields';
 import type { ContactField } from '../contact/fields';
+import { tidy } from '../contact/plainText';
 import { LIMITS } from '../limits';
 import { MediaKey } from '../media/models';
 import { BOOKS, CARD_SOURCES, SHARE_SCOPES } from './models';
@@ -11,8 +12,10 @@ const eachField = <Value extends z.ZodType>(value: Value): Record<ContactField, 
 
 export const ContactInput = z.object(eachField(ShortText.nullish()));
 
+const Tag = ShortText.overwrite((tag) => tidy(tag).replace(/^[#＃\s]+/, ''));
+
 export const Tags = z
-  .array(ShortText.overwrite((tag) => tag.replace(/^[#\s]+/, '')).max(LIMITS.tagLength))
+  .array(Tag.max(LIMITS.tagLength))
   .overwrite((tags) => [...new Set(tags.filter(Boolean))])
   .max(LIMITS.tagsPerCard);
 
@@ -57,10 +60,10 @@ export const CardFilter = z.object({
   book: z.enum(BOOKS).default('my'),
   q: ShortText.optional(),
   companyName: ShortText.optional(),
-  tag: ShortText.optional(),
+  tag: Tag.optional(),
   ownerId: Id.optional(),
-  from: Instant.optional().describe('Created at or after'),
-  to: Instant.optional().describe('Created before'),
+  from: InstantInQuery.optional().describe('Created at or after'),
+  to: InstantInQuery.optional().describe('Created before'),
   canOpen: z.union([z.boolean(), z.stringbool()]).optional(),
 });
 export type CardFilter = z.infer<typeof CardFilter>;

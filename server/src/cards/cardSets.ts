@@ -13,7 +13,7 @@ export interface CardSet {
   where?: SQL;
 }
 
-export const NOTHING = sql`false`;
+const NOTHING = sql`false`;
 
 export const membersOf = (teamId: string | null): SQL => (teamId ? eq(users.teamId, teamId) : NOTHING);
 

@@ -41,6 +41,8 @@ describe('filters', () => {
 
   test.each([
     ['tag', { tag: '전시회' }, 1],
+    ['hashtag', { tag: '# 전시회' }, 1],
+    ['unescaped offset', { from: '2020-01-01T00:00:00 09:00' }, 3],
     ['owner', { ownerId: member.id }, 3],
     ['start', { from: gang.createdAt }, 1],
     ['end', { to: gang.createdAt }, 2],

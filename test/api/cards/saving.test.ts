@@ -135,6 +135,28 @@ test('a replayed edit does not share a card again after access was withdrawn', a
   expect(await opens(outsider, { id })).toBe(false);
 });
 
+test('an old edit that arrives late does not share a card that was made private since', async () => {
+  const { member, outsider } = await addOffice(server);
+  const { id } = await save(member, { ...HONG, shareScope: 'team', updatedAt: minutesFromNow(-30) });
+  await member.api.cards.share({ id, shareScope: 'private' });
+  expect(
+    await member.api.cards.edit({ id, title: '이사', shareScope: 'company', updatedAt: minutesFromNow(-10) }),
+  ).toMatchObject({ title: '이사', shareScope: 'private', lostFields: ['shareScope'] });
+  expect(await opens(outsider, { id })).toBe(false);
+});
+
+test('an extension that a full memo cannot take is refused, so that no card outgrows an edit', async () => {
+  const { member } = await addOffice(server);
+  const typed = { name: '홍길동', phone: '02-555-1234 내선 12', memo: '가'.repeat(20_000) };
+  await expect(save(member, typed)).rejects.toThrow(/^memo: over 20000/);
+  expect(
+    await member.api.cards.importContacts({ contacts: [typed, HONG], shareScope: 'private' }),
+  ).toMatchObject({
+    failed: [{ index: 0, reason: 'too_long' }],
+    created: [{ index: 1 }],
+  });
+});
+
 test('search and the duplicate check follow an edit', async () => {
   const { member } = await addOffice(server);
   const { id } = await save(member);

@@ -2,6 +2,7 @@ import { searchTerms } from '@inyeon/contract';
 import type { Book, CardFilter } from '@inyeon/contract';
 import { and, eq, gte, lt, not, or, sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
+import { asTime } from '../../db/queries';
 import { listHolds, membersOf } from '../cardSets';
 import type { CardSet } from '../cardSets';
 import { companyKeyOf } from '../saving/content';
@@ -28,9 +29,6 @@ function contentsOf(viewer: Viewer, book: Book): CardSet[] {
 // The planner can tell a rare LIKE pattern from a common one, which it cannot with strpos.
 export const hasTerms = (text: SQLWrapper, query: string): SQL | undefined =>
   and(...searchTerms(query).map((term) => sql`${text} like ${`%${term.replace(/[\\%_]/g, '\\$&')}%`}`));
-
-// ISO 8601 allows years and offsets that PostgreSQL refuses to parse.
-const asTime = (instant: string): SQL => sql`to_timestamp(${Date.parse(instant) / 1000})`;
 
 const given = <Value>(
   value: Value | undefined,

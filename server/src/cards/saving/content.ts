@@ -1,6 +1,7 @@
 import {
   ApiError,
   CONTACT_FIELDS,
+  LIMITS,
   correctContact,
   lettersAndDigits,
   searchKey,
@@ -44,6 +45,8 @@ export function applyTyped(before: Content, typed: CardContent): Content {
 
 export const isNamed = ({ name, companyName }: Content): boolean => Boolean(name || companyName);
 
+export const isMemoTooLong = ({ memo }: Content): boolean => (memo?.length ?? 0) > LIMITS.longTextLength;
+
 const SORT_KEY_LENGTH = 40;
 
 /** The same for every spelling of a customer's name, such as (주)한빛 and 한빛 주식회사. */
@@ -56,6 +59,10 @@ export function contentColumns(
   content: Content,
 ): Content & MatchKeys & Pick<CardRow, 'openText' | 'fullText' | 'sortKey' | 'companyKey'> {
   if (!isNamed(content)) throw new ApiError('name_required');
+  if (isMemoTooLong(content))
+    throw new ApiError('invalid_input', {
+      message: `memo: over ${LIMITS.longTextLength} characters, with what the other fields could not hold`,
+    });
   const { open, full } = searchTextOf(content);
   const heading = searchKey(content.name || withoutLegalForm(content.companyName));
   return {

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { Tags } from '@inyeon/contract';
+import { Sharing, Tags } from '@inyeon/contract';
 import type { CardEdit, HistoryEntry } from '@inyeon/contract';
 import { and, eq, sql } from 'drizzle-orm';
 import { finishCapture } from '../../captures/lifecycle';
@@ -30,12 +30,13 @@ const changesBetween = (before: Content, after: Content): HistoryEntry['changes'
     ({ from, to }) => !isDeepStrictEqual(from, to),
   );
 
+const isLatest = (card: CardRow, field: string, editedAt: string): boolean =>
+  editedAt >= (card.fieldTimes[field] ?? card.writtenAt);
+
 /** The latest edit of each field wins: what the card becomes, and what its history gains. */
 function merge(card: CardRow, edit: CardEdit): Outcome {
   const editedAt = cappedAtNow(edit.updatedAt);
-  const won = CONTENT_FIELDS.filter(
-    (field) => edit[field] !== undefined && editedAt >= (card.fieldTimes[field] ?? card.writtenAt),
-  );
+  const won = CONTENT_FIELDS.filter((field) => edit[field] !== undefined && isLatest(card, field, editedAt));
   const content = applyTyped(card, Object.fromEntries(won.map((field) => [field, edit[field]])));
   const lost = changesBetween(content, applyTyped(card, edit));
 
@@ -73,20 +74,23 @@ async function store(tx: Transaction, outcomes: Outcome[]): Promise<void> {
 const lostFieldsIn = (history: HistoryRow[]): string[] =>
   history.flatMap(({ lost, changes }) => (lost ? changes.map(({ field }) => field) : []));
 
-/** Gives the fields that lost to a later edit. A replay changes nothing, sharing included, and gets the same answer. */
+/** Gives the fields that lost to a later edit. A replay changes nothing, sharing included. */
 export async function editCard(tx: Transaction, owner: UserRow, edit: CardEdit): Promise<string[]> {
   const card = found(await requireOwned(tx, owner, [edit.id]));
   const earlier = await tx
     .select()
     .from(cardHistory)
     .where(and(eq(cardHistory.cardId, card.id), eq(cardHistory.editKey, keyOf(edit))));
-  if (earlier.length > 0) return lostFieldsIn(earlier);
+  const editedAt = cappedAtNow(edit.updatedAt);
+  const sharing = Sharing.keyof().options.filter((field) => edit[field]);
+  const lostSharing = isLatest(card, 'shareScope', editedAt) ? [] : sharing;
+  if (earlier.length > 0) return [...lostFieldsIn(earlier), ...lostSharing];
 
   const { card: edited, history } = merge(card, edit);
   const images = edit.captureId ? await finishCapture(tx, owner, edit.captureId, card.id) : null;
   await store(tx, [{ card: { ...edited, ...images }, history }]);
-  if (edit.shareScope ?? edit.sharedWith) await setSharing(tx, owner, [card.id], edit);
-  return lostFieldsIn(history);
+  if (sharing.length > lostSharing.length) await setSharing(tx, owner, [card.id], edit, editedAt);
+  return [...lostFieldsIn(history), ...lostSharing];
 }
 
 export async function tagCards(

@@ -87,11 +87,18 @@ export async function setSharing(
   owner: UserRow,
   cardIds: string[],
   { shareScope, sharedWith }: Partial<Sharing>,
+  chosenAt = new Date().toISOString(),
 ): Promise<void> {
+  const fieldTimes = sql`${cards.fieldTimes} || ${JSON.stringify({ shareScope: chosenAt })}::jsonb`;
   const list = shareScope === 'private' ? [] : sharedWith;
   await tx
     .update(cards)
-    .set({ shareScope, ...(list && withPeopleKept((person) => isAnyOf(person, list))), ...CHANGED })
+    .set({
+      shareScope,
+      fieldTimes,
+      ...(list && withPeopleKept((person) => isAnyOf(person, list))),
+      ...CHANGED,
+    })
     .where(isAnyOf(cards.id, cardIds));
   await settleRequests(tx, isAnyOf(shareRequests.cardId, cardIds));
   if (list) await addToShareLists(tx, owner, cardIds, list);

@@ -7,7 +7,7 @@ import { readVCards } from '@inyeon/contract/vcard';
 import type { UserRow } from '../../company/tables';
 import type { Database, Transaction } from '../../db/database';
 import { exclusively, isAnyOf } from '../../db/queries';
-import { BLANK_CONTENT, applyTyped, isNamed } from '../saving/content';
+import { BLANK_CONTENT, applyTyped, isMemoTooLong, isNamed } from '../saving/content';
 import type { Content } from '../saving/content';
 import { insertCards } from '../saving/create';
 import { findCandidates, sortOutMatches } from '../saving/duplicates';
@@ -36,6 +36,7 @@ function check(entry: Entry, index: number): Checked | ImportSummary['failed'][n
   const typed = CardContent.safeParse(entry);
   if (!typed.success) return { index, name, reason: 'too_long' };
   const contact = applyTyped(BLANK_CONTENT, typed.data);
+  if (isMemoTooLong(contact)) return { index, name, reason: 'too_long' };
   return isNamed(contact)
     ? { index, name, contact, id: entry.id ?? randomUUID() }
     : { index, name, reason: 'name_required' };
