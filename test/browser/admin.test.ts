@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { connect } from '../support/client';
+import { connect } from '../../dev/server/client';
 import { addPerson, newBizNo } from '../support/people';
 import { samplePath } from '../support/sampleCards';
 import { button, expect, expectAccessible, test } from './support/fixtures';

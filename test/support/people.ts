@@ -6,7 +6,7 @@ import type { UserRow } from '@inyeon/server/company/tables';
 import { found } from '@inyeon/server/db/queries';
 import { openSession } from '@inyeon/server/entry/sessions';
 import { eq } from 'drizzle-orm';
-import { connect } from './client';
+import { connect } from '../../dev/server/client';
 import type { TestServer } from './server';
 
 type Server = Pick<TestServer, 'db' | 'url'>;

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import type { CaptureJob } from '@inyeon/contract';
 import sharp from 'sharp';
-import type { Client } from './client';
+import type { Client } from '../../dev/server/client';
 
 export const samplePath = (name: string) =>
   fileURLToPath(new URL(`../../dev/cards/${name}.jpg`, import.meta.url));

@@ -6,7 +6,7 @@ import { quotas } from '@inyeon/server/http/tables';
 import { apiKeys } from '@inyeon/server/outside/tables';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { connect } from '../../support/client';
+import { connect } from '../../../dev/server/client';
 import { addOffice } from '../../support/people';
 import { suiteServer } from '../suiteServer';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { recognitions } from '@inyeon/server/captures/tables';
 import { eq } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
-import { connect } from '../../support/client';
+import { connect } from '../../../dev/server/client';
 import { addOffice } from '../../support/people';
 import { blankPhoto } from '../../support/sampleCards';
 import { startServerProcess } from '../../support/serverProcess';

@@ -1,7 +1,7 @@
 import { BOOKS } from '@inyeon/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { connect } from '../../support/client';
+import { connect } from '../../../dev/server/client';
 import type { Person } from '../../support/people';
 import { suiteServer } from '../suiteServer';
 import { histories, playHistory } from './randomHistory';

@@ -6,7 +6,7 @@ import { openSession } from '@inyeon/server/entry/sessions';
 import { keepHouse } from '@inyeon/server/housekeeping';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { connect } from '../../support/client';
+import { connect } from '../../../dev/server/client';
 import { addCompany, addOffice, addPerson, newBizNo } from '../../support/people';
 import { blankPhoto } from '../../support/sampleCards';
 import { suiteServer } from '../suiteServer';

@@ -4,7 +4,7 @@ import { nationalTaxService } from '@inyeon/server/entry/taxRegistry';
 import { createLog } from '@inyeon/server/log';
 import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
-import { connect } from '../../support/client';
+import { connect } from '../../../dev/server/client';
 import { addCompany, addPerson, newBizNo, newPhone } from '../../support/people';
 import { suiteServer } from '../suiteServer';
 import { REGISTRY_KEY, startLocalRegistry } from '../../support/localRegistry';

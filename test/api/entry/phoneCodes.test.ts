@@ -2,7 +2,7 @@ import { phoneCodes, sessions } from '@inyeon/server/entry/tables';
 import { eq } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { createLog } from '@inyeon/server/log';
-import { connect } from '../../support/client';
+import { connect } from '../../../dev/server/client';
 import { newPhone } from '../../support/people';
 import { suiteServer } from '../suiteServer';
 

@@ -8,7 +8,7 @@ import { createLog } from '@inyeon/server/log';
 import { eq, ne } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { databaseUrl } from '../../../dev/server/localDatabase';
-import { connect } from '../../support/client';
+import { connect } from '../../../dev/server/client';
 import { REGISTRY_KEY, startLocalRegistry } from '../../support/localRegistry';
 import { addOffice, newBizNo, newPhone } from '../../support/people';
 import { capture, samplePhoto, untilRead } from '../../support/sampleCards';
