@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import { API_PATH, ApiError, LIMITS } from '@inyeon/contract';
 import { OpenAPIHandler } from '@orpc/openapi/node';
 import { experimental_ZodSmartCoercionPlugin as CoercionPlugin } from '@orpc/zod/zod4';
@@ -47,6 +48,13 @@ const confineReplies: RequestHandler = (_request, response, next) => {
   next();
 };
 
+// Higher settings shrink JSON little further, at several times the work.
+const COMPRESSION = {
+  threshold: '4kb',
+  level: 1,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
+
 export function createApp(services: Services, trustedProxies: number, pages?: RequestHandler): Express {
   const api = Router()
     .use(confineReplies, cookieParser())
@@ -55,7 +63,7 @@ export function createApp(services: Services, trustedProxies: number, pages?: Re
 
   const app = express()
     .set('trust proxy', trustedProxies)
-    .use(logRequests(services.log), helmet({ contentSecurityPolicy: false }), compression())
+    .use(logRequests(services.log), helmet({ contentSecurityPolicy: false }), compression(COMPRESSION))
     .use(API_PATH, api);
   if (pages) app.use(pages);
   return app.use(sendRefusals(services.log));

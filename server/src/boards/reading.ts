@@ -6,7 +6,7 @@ import { users } from '../company/tables';
 import type { UserRow } from '../company/tables';
 import type { Queries } from '../db/database';
 import { pageByTime } from '../db/paging';
-import { asTime, found } from '../db/queries';
+import { asTime, found, preparedOnce } from '../db/queries';
 import { toMediaFile } from '../media/library';
 import { media } from '../media/tables';
 import { signedFor } from './authorship';
@@ -50,11 +50,26 @@ async function selectSummaries(
   return rows.map((row) => signedFor(reader, row));
 }
 
+/** Every open app polls, and nearly every poll finds nothing; this says so without the full query. */
+const anyPostSince = preparedOnce((db) =>
+  db
+    .select({ id: postReaders.postId })
+    .from(postReaders)
+    .where(
+      and(eq(postReaders.userId, sql.placeholder('id')), gt(postReaders.createdAt, sql.placeholder('since'))),
+    )
+    .orderBy(postReaders.createdAt)
+    .limit(1)
+    .prepare(''),
+);
+
 export async function listPosts(
   db: Queries,
   reader: UserRow,
   { boardId, unread, since, ...page }: PostQuery,
 ): Promise<Page<PostSummary>> {
+  if (since && (await anyPostSince(db).execute({ id: reader.id, since })).length === 0)
+    return { items: [], nextCursor: null };
   const paging = pageByTime(
     { createdAt: postReaders.createdAt, id: postReaders.postId },
     page,

@@ -1,5 +1,5 @@
 import { and, eq, or, sql } from 'drizzle-orm';
-import type { Column, SQL } from 'drizzle-orm';
+import type { Column, Placeholder, SQL } from 'drizzle-orm';
 import { users } from '../company/tables';
 import { cards } from './tables';
 
@@ -15,9 +15,11 @@ export interface CardSet {
 
 const NOTHING = sql`false`;
 
-export const membersOf = (teamId: string | null): SQL => (teamId ? eq(users.teamId, teamId) : NOTHING);
+export const membersOf = (teamId: string | Placeholder | null): SQL =>
+  teamId ? eq(users.teamId, teamId) : NOTHING;
 
-export const listHolds = (list: Column, entry: string): SQL => sql`${list} @> ${sql.param([entry])}`;
+export const listHolds = (list: Column, entry: string | Placeholder): SQL =>
+  sql`${list} @> array[${entry}]::${sql.raw(list.getSQLType())}`;
 
 export function isInAny(sets: CardSet[]): SQL {
   const conditions = sets.map(({ owners, where }) =>

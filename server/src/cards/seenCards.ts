@@ -4,12 +4,13 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { users } from '../company/tables';
 import type { Queries } from '../db/database';
-import { found, isAnyOf } from '../db/queries';
+import { found, isAnyOf, preparedOnce } from '../db/queries';
+import type { Prepared, Selecting } from '../db/queries';
 import { listHolds } from './cardSets';
 import { cards, shareRequests } from './tables';
 import type { CardRow } from './tables';
-import { existsFor, seenInFull } from './visibility';
-import type { MemberViewer, Viewer } from './visibility';
+import { ANY_MEMBER, existsFor, seenInFull } from './visibility';
+import type { MemberViewer, Viewer, ViewerInQuery } from './visibility';
 
 const { fullText, openText, sortKey, companyKey, fieldTimes, writtenAt, addedBy, bookmarkedBy, ...STORED } =
   getTableColumns(cards);
@@ -28,11 +29,11 @@ export const idOf = (viewer: Viewer): string | null => ('id' in viewer ? viewer.
 /** Rows of the viewer's company with what decides their form. They leave the server only through `present`. */
 export function selectViewed(
   db: Queries,
-  viewer: Viewer,
+  viewer: ViewerInQuery,
   where: SQL | undefined,
   orderBy: SQL[] = [],
-): Promise<ViewedRow[]> {
-  const me = idOf(viewer);
+): Selecting<ViewedRow> {
+  const me = 'id' in viewer ? viewer.id : null;
   return db
     .select({
       ...STORED,
@@ -47,6 +48,19 @@ export function selectViewed(
     .where(and(eq(users.companyId, viewer.companyId), where))
     .orderBy(...orderBy);
 }
+
+/** `selectViewed` for a hot path: `where` reads its values from placeholders, and a member's query is built once. */
+export function preparedView<Values extends object>(
+  where: (viewer: ViewerInQuery) => SQL,
+): (db: Queries, viewer: Viewer, values: Values) => Promise<ViewedRow[]> {
+  const build = (db: Queries, viewer: ViewerInQuery): Prepared<ViewedRow> =>
+    selectViewed(db, viewer, where(viewer)).prepare('');
+  const forMembers = preparedOnce((db) => build(db, ANY_MEMBER));
+  return (db, viewer, values) =>
+    ('readsAll' in viewer ? build(db, viewer) : forMembers(db)).execute({ ...viewer, ...values });
+}
+
+const selectByIds = preparedView<{ ids: string[] }>(() => isAnyOf(cards.id, sql.placeholder('ids')));
 
 /** The one way from a row to its full or locked form. */
 export function present(viewer: Viewer, row: ViewedRow): SeenCard {
@@ -73,7 +87,7 @@ export function present(viewer: Viewer, row: ViewedRow): SeenCard {
 /** In the order of `ids`, without those that are deleted or missing. */
 export async function findCards(db: Queries, viewer: Viewer, ids: string[]): Promise<SeenCard[]> {
   if (ids.length === 0) return [];
-  const rows = new Map((await selectViewed(db, viewer, isAnyOf(cards.id, ids))).map((row) => [row.id, row]));
+  const rows = new Map((await selectByIds(db, viewer, { ids })).map((row) => [row.id, row]));
   return ids.flatMap((id) => {
     const row = rows.get(id);
     return row && !row.deletedAt ? present(viewer, row) : [];
@@ -88,7 +102,7 @@ export async function requireOpen(db: Queries, viewer: Viewer, id: string): Prom
 
 /** The reply to a write by the card's owner, even if that write deleted it. */
 export async function findOwnCard(db: Queries, owner: MemberViewer, id: string): Promise<Card> {
-  const rows = await selectViewed(db, owner, eq(cards.id, id));
+  const rows = await selectByIds(db, owner, { ids: [id] });
   return present(owner, found(rows.filter(({ ownerId }) => ownerId === owner.id))) as Card;
 }
 

@@ -20,6 +20,15 @@ export interface CompanyViewer {
 
 export type Viewer = MemberViewer | CompanyViewer;
 
+/** Stands for the member in a prepared query, which takes a `MemberViewer` among its values. */
+export const ANY_MEMBER = {
+  id: sql.placeholder('id'),
+  companyId: sql.placeholder('companyId'),
+  teamId: sql.placeholder('teamId'),
+};
+
+export type ViewerInQuery = Viewer | typeof ANY_MEMBER;
+
 export const readingAll = ({ companyId }: { companyId: string }): CompanyViewer => ({
   companyId,
   readsAll: true,
@@ -30,7 +39,7 @@ export const existsFor = (viewer: Viewer): SQL | undefined =>
   and(eq(cards.companyId, viewer.companyId), isLive);
 
 /** The one rule for who sees a card in full. */
-export function openTo(viewer: Viewer): CardSet[] {
+export function openTo(viewer: ViewerInQuery): CardSet[] {
   const inCompany = eq(cards.companyId, viewer.companyId);
   if ('readsAll' in viewer) return [{ where: inCompany }];
   const ledTeams = sql`select ${teams.id} from ${teams} where ${eq(teams.leadUserId, viewer.id)}`;
@@ -43,4 +52,4 @@ export function openTo(viewer: Viewer): CardSet[] {
   ];
 }
 
-export const seenInFull = (viewer: Viewer): SQL => isInAny(openTo(viewer));
+export const seenInFull = (viewer: ViewerInQuery): SQL => isInAny(openTo(viewer));

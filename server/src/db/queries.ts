@@ -1,8 +1,8 @@
 import { ApiError } from '@inyeon/contract';
 import AsyncLock from 'async-lock';
 import { sql } from 'drizzle-orm';
-import type { SQL, SQLWrapper } from 'drizzle-orm';
-import type { Database, Transaction } from './database';
+import type { Placeholder, SQL, SQLWrapper } from 'drizzle-orm';
+import type { Database, Queries, Transaction } from './database';
 
 /** The row that a query by id gave. Another company's row is as missing as one that never was. */
 export function found<Row>([row]: Row[]): Row {
@@ -11,7 +11,7 @@ export function found<Row>([row]: Row[]): Row {
 }
 
 /** Like `inArray`, but with one parameter however many values there are. */
-export const isAnyOf = (column: SQLWrapper, values: readonly string[]): SQL =>
+export const isAnyOf = (column: SQLWrapper, values: readonly string[] | Placeholder): SQL =>
   sql`${column} = any(${sql.param(values)})`;
 
 // ISO 8601 allows years and offsets that PostgreSQL refuses to parse.
@@ -43,9 +43,19 @@ export function exclusively<Result>(
 /** Code points put Hangul in dictionary order, which some database locales do not. */
 export const byName = (column: SQLWrapper): SQL => sql`lower(${column}) collate "C"`;
 
-/** Builds a hot query once for each database, since building and planning it costs more than running it. */
-export function preparedOnce<Query>(build: (db: Database) => Query): (db: Database) => Query {
-  const built = new WeakMap<Database, Query>();
+export interface Prepared<Row> {
+  execute(values: Record<string, unknown>): Promise<Row[]>;
+}
+
+/** A query that can be awaited, or prepared. */
+export type Selecting<Row> = Promise<Row[]> & { prepare(name: string): Prepared<Row> };
+
+/**
+ * Builds a hot query once for each database or transaction, since building it costs more than running it.
+ * Prepared under the name `''`, it is still planned for each call, and so follows its tables as they grow.
+ */
+export function preparedOnce<Query>(build: (db: Queries) => Query): (db: Queries) => Query {
+  const built = new WeakMap<Queries, Query>();
   return (db) => {
     const query = built.get(db) ?? build(db);
     built.set(db, query);

@@ -1,11 +1,11 @@
 import { ApiError } from '@inyeon/contract';
 import type { JoinRequest, Me } from '@inyeon/contract';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { createCompany } from '../company/createCompany';
 import { companies, teams, users } from '../company/tables';
 import type { UserRow } from '../company/tables';
 import type { Queries } from '../db/database';
-import { exclusively, found } from '../db/queries';
+import { exclusively, found, preparedOnce } from '../db/queries';
 import { HOUR } from '../http/throttle';
 import type { Quota } from '../http/throttle';
 import type { Services } from '../services';
@@ -22,17 +22,20 @@ const HIDDEN_UNTIL_APPROVED = {
   pointsPerNewCard: 0,
 };
 
+const placeOfUser = preparedOnce((db) =>
+  db
+    .select({ company: companies, team: teams })
+    .from(users)
+    .innerJoin(companies, eq(companies.id, users.companyId))
+    .leftJoin(teams, eq(teams.id, users.teamId))
+    .where(eq(users.id, sql.placeholder('id')))
+    .prepare('place_of_user'),
+);
+
 export async function describeMe({ db, mailer }: Services, phone: string, user: UserRow | null): Promise<Me> {
   const me = { phone, user, company: null, team: null, canSendEmail: mailer !== null };
   if (!user) return me;
-  const { company, team } = found(
-    await db
-      .select({ company: companies, team: teams })
-      .from(users)
-      .innerJoin(companies, eq(companies.id, users.companyId))
-      .leftJoin(teams, eq(teams.id, users.teamId))
-      .where(eq(users.id, user.id)),
-  );
+  const { company, team } = found(await placeOfUser(db).execute({ id: user.id }));
   return user.status === 'active'
     ? { ...me, company, team }
     : { ...me, company: { ...company, ...HIDDEN_UNTIL_APPROVED } };

@@ -4,7 +4,8 @@ import type { Candidate, ContactFields, MatchReason } from '@inyeon/contract';
 import { and, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Queries } from '../../db/database';
-import { idOf, present, selectViewed } from '../seenCards';
+import { preparedOnce } from '../../db/queries';
+import { idOf, preparedView, present } from '../seenCards';
 import type { ViewedRow } from '../seenCards';
 import { cards, isLive } from '../tables';
 import { seenInFull } from '../visibility';
@@ -42,22 +43,33 @@ function toCandidate(viewer: Viewer, keys: MatchKeys, row: ViewedRow): Candidate
   };
 }
 
-/** Selects, for each key, the live cards that have it, as narrowed by `first`: an order and a limit. */
-function matchesOf(keys: string[], first: SQL): SQL {
+/**
+ * Selects, for each of `keys`, the live cards that have it, as narrowed by `first`: an order and a limit.
+ * Without an order, a planner that lacks statistics would scan the table in the hope of an early match.
+ */
+function matchesOf(first: SQL): SQL {
   const hasKey = or(...MATCH_REASONS.map((reason) => sql`${cards[`${reason}Key`]} = key`));
-  return sql`unnest(${sql.param(keys)}::uuid[]) as key,
+  return sql`unnest(${sql.placeholder('keys')}::uuid[]) as key,
     lateral (select ${cards.id} from ${cards} where ${and(hasKey, isLive)} ${first}) as match`;
 }
 
-/** Most checks find nothing, and this says so in a fraction of the time that building the full query takes. */
+const selectMatches = preparedView<{ keys: string[] }>((viewer) => {
+  const mine = sql`${cards.ownerId} = ${'id' in viewer ? viewer.id : null}`;
+  const nearest = sql`order by ${mine} desc, ${seenInFull(viewer)} desc limit ${MOST_PER_KEY}`;
+  return sql`${cards.id} = any(array(select match.id from ${matchesOf(nearest)}))`;
+});
+
+/** Most checks find nothing, and this says so in a fraction of the time that planning the full query takes. */
+const findKeysInUse = preparedOnce((db) =>
+  db
+    .select({ key: sql<string>`key` })
+    .from(matchesOf(sql`order by ${cards.source} limit 1`))
+    .prepare(''),
+);
+
 async function keysInUse(db: Queries, wanted: MatchKeys[]): Promise<string[]> {
   const keys = [...new Set(wanted.flatMap(listKeys))];
-  if (keys.length === 0) return [];
-  // Without an order, a planner that lacks statistics would scan the table in the hope of an early match.
-  const { rows } = await db.execute<{ key: string }>(
-    sql`select key from ${matchesOf(keys, sql`order by ${cards.source} limit 1`)}`,
-  );
-  return rows.map(({ key }) => key);
+  return keys.length > 0 ? (await findKeysInUse(db).execute({ keys })).map(({ key }) => key) : [];
 }
 
 /** The matches of any number of contacts, in two queries: the viewer's own first, then those that they can open. */
@@ -69,13 +81,7 @@ export async function findCandidates(
   const wanted = contacts.map((contact) => matchKeys(viewer.companyId, contact));
   const used = await keysInUse(db, wanted);
   if (used.length === 0) return wanted.map(() => []);
-
-  const nearest = sql`order by ${cards.ownerId} = ${idOf(viewer)} desc, ${seenInFull(viewer)} desc limit ${MOST_PER_KEY}`;
-  const rows = await selectViewed(
-    db,
-    viewer,
-    sql`${cards.id} = any(array(select match.id from ${matchesOf(used, nearest)}))`,
-  );
+  const rows = await selectMatches(db, viewer, { keys: used });
 
   const rowsByKey = new Map<string, ViewedRow[]>();
   for (const row of rows)
