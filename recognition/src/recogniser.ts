@@ -9,7 +9,7 @@ import { loadReader } from './networks/reader';
 import { Runtime } from './networks/runtime';
 import { isBlurred } from './photo/blur';
 import { encodeCardImages, type CardImages } from './photo/cardImages';
-import { decodePhoto } from './photo/decode';
+import { decodePhoto, type Photo } from './photo/decode';
 import { loadQrReader } from './qrCodes';
 import { startReading } from './reading/readCard';
 import { meanOf, sumOf } from './statistics';
@@ -48,8 +48,8 @@ export async function createRecogniser({
   const detector = await loadDetector(runtime);
   const readCodes = await loadQrReader();
 
-  async function open(bytes: Buffer): Promise<OpenCard> {
-    const { raster, boxes } = await flattenCard(detector, await decodePhoto(bytes));
+  async function open(photo: Photo): Promise<OpenCard> {
+    const { raster, boxes } = await flattenCard(detector, photo);
     const reading = await startReading(reader, raster, boxes);
     const text = Promise.all([reading.lines, readCodes(raster)]).then(async ([lines, codes]) => {
       if (codes.length > 0 || hasClearText(lines))
@@ -59,13 +59,25 @@ export async function createRecogniser({
     return { text, encodeImages: () => encodeCardImages(raster, reading.isUpsideDown) };
   }
 
+  /** Cards are found by their text, so a code that stands alone, as on another phone's screen, is sought apart. */
+  async function read<Result>(bytes: Buffer, finish: (card: OpenCard) => Promise<Result>): Promise<Result> {
+    const photo = await decodePhoto(bytes);
+    return finish(await open(photo)).catch(async (failure: unknown) => {
+      const { overview } = photo;
+      const codes = failure instanceof RecognitionError ? await readCodes(overview) : [];
+      if (codes.length === 0) throw failure;
+      const text = Promise.resolve({ width: overview.width, height: overview.height, lines: [], codes });
+      return finish({ text, encodeImages: () => encodeCardImages(overview, false) });
+    });
+  }
+
   const recogniser: Recogniser = {
-    readText: async (bytes) => (await open(bytes)).text,
-    async recognise(bytes) {
-      const { text, encodeImages } = await open(bytes);
-      const [reading, images] = await Promise.all([text.then(extractFields), encodeImages()]);
-      return { ...reading, ...images };
-    },
+    readText: (bytes) => read(bytes, ({ text }) => text),
+    recognise: (bytes) =>
+      read(bytes, async ({ text, encodeImages }) => {
+        const [reading, images] = await Promise.all([text.then(extractFields), encodeImages()]);
+        return { ...reading, ...images };
+      }),
   };
   await recogniser.recognise(await readFile(WARM_UP_PHOTO));
   return recogniser;
