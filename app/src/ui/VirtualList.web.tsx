@@ -3,10 +3,11 @@ import { FlatList, ScrollView } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 import type { VirtualListProps } from './VirtualList';
 
-/** A screen covered by another measures zero, which the list would take for having reached its end. */
+/** A screen covered by another measures zero, which the list would take for its end or its top. */
 function renderScroller({
   onLayout,
   onContentSizeChange,
+  onScroll,
   ...rest
 }: ScrollViewProps): ReactElement<ScrollViewProps> {
   return (
@@ -14,6 +15,7 @@ function renderScroller({
       {...rest}
       tabIndex={0}
       onLayout={(event) => event.nativeEvent.layout.width > 0 && onLayout?.(event)}
+      onScroll={(event) => event.nativeEvent.layoutMeasurement.width > 0 && onScroll?.(event)}
       onContentSizeChange={(width, height) => width > 0 && onContentSizeChange?.(width, height)}
     />
   );
