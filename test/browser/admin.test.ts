@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { connect } from '../../dev/server/client';
 import { addPerson, newBizNo } from '../support/people';
 import { samplePath } from '../support/sampleCards';
-import { button, expect, expectAccessible, test } from './support/fixtures';
+import { button, chooseFiles, expect, expectAccessible, test } from './support/fixtures';
 
 const row = (page: Page, name: string) => page.getByRole('button', { name });
 const inDialog = (page: Page, name: string) =>
@@ -57,9 +57,7 @@ test('an admin makes a team and approves two applicants into it', async ({ serve
 
 test("an admin's logo, tile and introduction reach a member", async ({ server, office, openPhone }) => {
   const page = await openPhone(office.admin, '/admin/design');
-  const chooser = page.waitForEvent('filechooser');
-  await row(page, '로고').click();
-  await (await chooser).setFiles(samplePath('florist'));
+  await chooseFiles(row(page, '로고'), samplePath('florist'));
 
   await button(page, '외부 앱·웹 페이지').click();
   await page.getByLabel('표시 이름').fill('전자결재');

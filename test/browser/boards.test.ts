@@ -1,5 +1,6 @@
 import { text } from 'node:stream/consumers';
 import { samplePath } from '../support/sampleCards';
+import { shoot } from './support/cardForm';
 import { button, chooseFiles, expect, expectAccessible, test } from './support/fixtures';
 
 const MARKUP = `<img src=x onerror="alert(1)"><script>alert(1)</script>'); drop table posts; --`;
@@ -82,8 +83,7 @@ test('a saved card and a newly captured one are attached, and shared with the re
   await fillIn(page, '담당자 명함', office.outsider.name);
   await button(page, '저장한 명함').click();
   await page.getByRole('button', { name: /한서윤/ }).click();
-  await button(page, '명함 촬영').click();
-  await button(page, '셔터').click();
+  await shoot(page, button(page, '명함 촬영'));
   await expect(page.getByLabel('이름', { exact: true })).toHaveValue('함새롬');
   await button(page, '저장').click();
   await expect(button(page, '함새롬 빼기')).toBeVisible();

@@ -1,14 +1,15 @@
 import { captures, recognitions } from '@inyeon/server/captures/tables';
 import { eq } from 'drizzle-orm';
 import { samplePath } from '../support/sampleCards';
-import { button, expect, expectAccessible, test } from './support/fixtures';
+import { untilFilming } from './support/cardForm';
+import { button, chooseFiles, expect, expectAccessible, test } from './support/fixtures';
 
 const jobsOf = async (person) => (await person.api.captures.list({ limit: 200 })).items;
 const statesOf = async (person) => (await jobsOf(person)).map(({ state }) => state);
 
 async function startBatch(page, width = 1200) {
   const video = page.locator('video');
-  await expect(video).toHaveJSProperty('readyState', 4);
+  await untilFilming(page);
   // Drawing full-size video without a graphics card would take most of the test's time.
   await video.evaluate(
     ({ srcObject }, width) => srcObject.getVideoTracks()[0].applyConstraints({ width, frameRate: 2 }),
@@ -28,11 +29,7 @@ async function shoot(page, count) {
   }, count);
 }
 
-async function pick(page, opener, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, opener).click();
-  await (await chooser).setFiles(files);
-}
+const pick = (page, opener, files) => chooseFiles(button(page, opener), files);
 
 test('acceptance check 5: a batch stops at 100, with the shutter disabled and 100 jobs queued', async ({
   openPhone,

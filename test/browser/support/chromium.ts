@@ -1,4 +1,4 @@
-import { copyFileSync, existsSync, mkdirSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdirSync, renameSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { API_PATH } from '@inyeon/contract';
 import { SESSION_COOKIE } from '@inyeon/server/http/credentials';
@@ -44,7 +44,9 @@ const UNWANTED_FEATURES = [
 export function launchOptions(card = 'construction') {
   const film = join(ROOT, '.cache', `${card}.mjpeg`);
   mkdirSync(join(ROOT, '.cache'), { recursive: true });
-  copyFileSync(samplePath(card), film);
+  // Each worker comes here, perhaps while another's browser is showing the film, so it is replaced whole.
+  copyFileSync(samplePath(card), film + process.pid);
+  renameSync(film + process.pid, film);
   return {
     executablePath: findChromium(),
     args: [
