@@ -50,11 +50,13 @@ export function Text({
   ...rest
 }: TextProps): ReactNode {
   const font = mono ? 'font-mono' : WEIGHTS[weight ?? TYPE_SCALE[variant].weight];
+  // In a browser one long word would widen its row. The class outranks a caller's own minimum, so it yields.
+  const shrinkable = !className?.includes('min-w-') && 'web:min-w-0';
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={2}
-      className={clsx('web:min-w-0', SIZES[variant], TONES[tone], font, className)}
+      className={clsx(shrinkable, SIZES[variant], TONES[tone], font, className)}
       {...rest}
     />
   );

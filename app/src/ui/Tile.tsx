@@ -41,7 +41,10 @@ export function Tile({ label, icon, picture, external, horizontal, count, onPres
       >
         {label}
       </Text>
-      <CountBadge count={count} className={clsx(!horizontal && 'absolute right-1.5 top-1.5')} />
+      <CountBadge
+        count={count}
+        className={clsx('absolute', horizontal ? 'left-10 top-3' : 'right-1.5 top-1.5')}
+      />
       {external && (
         <View className="absolute right-1.5 top-1.5">
           <Icon icon={ArrowUpRight} size={12} tone="fg-soft" />

@@ -1,5 +1,6 @@
 import { CONTACT_FIELDS, fieldsToSend } from '@inyeon/contract';
 import type { ContactFields } from '@inyeon/contract';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +9,7 @@ import { useChosenFields } from './useChosenFields';
 
 /** A checkbox for each field that the card has. What the card is called always goes. */
 export function FieldChoice({ contact }: { contact: ContactFields }): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [chosen, choose] = useChosenFields();
   const always = fieldsToSend(contact, []);
   return (
@@ -20,7 +21,7 @@ export function FieldChoice({ contact }: { contact: ContactFields }): ReactNode 
           checked={field in always || chosen.includes(field)}
           disabled={field in always}
           onChange={(send) => choose(field, send)}
-          className="min-w-[33%] pr-2"
+          className={clsx('pr-2', i18n.language === 'ko' ? 'min-w-[33%]' : 'min-w-[50%]')}
         />
       ))}
     </View>

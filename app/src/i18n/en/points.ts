@@ -3,7 +3,7 @@ import type { Messages } from '../ko';
 export const points: Messages['points'] = {
   title: 'My points',
   balance: 'Balance',
-  rate: 'Each card that is new to the company earns {{points}} P.',
+  rate: 'Each new customer card earns {{points}} P.',
   noRate: 'Your company gives no points at present.',
   ledger: 'Ledger',
   credited: 'New card',
