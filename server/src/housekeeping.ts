@@ -7,12 +7,18 @@ import { eraseLooseMedia } from './media/erasure';
 import { mediaHolders } from './mediaHolders';
 import type { Services } from './services';
 
-/** Erases whatever has outlived its purpose. Files go last, once nothing holds them. */
+// Files go last, once nothing holds them.
+const CHORES: ((services: Services) => Promise<void>)[] = [
+  ({ db }) => eraseDeadJobs(db),
+  eraseExpiredCodes,
+  eraseFinishedCaptures,
+  eraseDeletedCards,
+  eraseClosedCompanies,
+  (services) => eraseLooseMedia(services, mediaHolders),
+];
+
+/** Erases whatever has outlived its purpose. A chore that fails does not hold up the others. */
 export async function keepHouse(services: Services): Promise<void> {
-  await eraseDeadJobs(services.db);
-  await eraseExpiredCodes(services);
-  await eraseFinishedCaptures(services);
-  await eraseDeletedCards(services);
-  await eraseClosedCompanies(services);
-  await eraseLooseMedia(services, mediaHolders);
+  for (const chore of CHORES)
+    await chore(services).catch((error: unknown) => services.log.error({ error }, 'an erasure failed'));
 }
