@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { availableParallelism } from 'node:os';
+import { availableParallelism, getPriority, setPriority } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import type { RecognitionFailure } from '@inyeon/contract';
 import type { RecognisedCard } from '@inyeon/recognition';
@@ -23,6 +23,8 @@ const DEFAULTS: ReaderOptions = {
 };
 // Each thread holds its own copy of the networks.
 const MOST_THREADS = 2;
+// A batch keeps every core busy, and other requests should not queue behind it.
+const NICENESS = 5;
 
 class Reader {
   readonly ready: Promise<unknown>;
@@ -35,6 +37,7 @@ class Reader {
       env: { ...process.env, ...RECOGNISER_ENVIRONMENT },
       serialization: 'advanced',
     });
+    if (this.child.pid) setPriority(this.child.pid, Math.max(getPriority(), NICENESS));
     this.child.on('error', (error) => this.life.abort(error));
     this.child.on('exit', (code, signal) =>
       this.life.abort(new LoggableError(`The reader ended with ${signal ?? code}`)),
