@@ -56,7 +56,10 @@ const anyPostSince = preparedOnce((db) =>
     .select({ id: postReaders.postId })
     .from(postReaders)
     .where(
-      and(eq(postReaders.userId, sql.placeholder('id')), gt(postReaders.createdAt, sql.placeholder('since'))),
+      and(
+        eq(postReaders.userId, sql.placeholder('id')),
+        gt(postReaders.createdAt, sql.param(sql.placeholder('since'), postReaders.createdAt)),
+      ),
     )
     .orderBy(postReaders.createdAt)
     .limit(1)
