@@ -58,7 +58,7 @@ const anyPostSince = preparedOnce((db) =>
     .where(
       and(
         eq(postReaders.userId, sql.placeholder('id')),
-        gt(postReaders.createdAt, sql.param(sql.placeholder('since'), postReaders.createdAt)),
+        gt(postReaders.createdAt, sql`to_timestamp(${sql.placeholder('seconds')})`),
       ),
     )
     .orderBy(postReaders.createdAt)
@@ -71,7 +71,10 @@ export async function listPosts(
   reader: UserRow,
   { boardId, unread, since, ...page }: PostQuery,
 ): Promise<Page<PostSummary>> {
-  if (since && (await anyPostSince(db).execute({ id: reader.id, since })).length === 0)
+  if (
+    since &&
+    (await anyPostSince(db).execute({ id: reader.id, seconds: Date.parse(since) / 1000 })).length === 0
+  )
     return { items: [], nextCursor: null };
   const paging = pageByTime(
     { createdAt: postReaders.createdAt, id: postReaders.postId },
