@@ -31,6 +31,8 @@ function serveJsonRoutes(services: Services): RequestHandler {
     customErrorResponseBodyEncoder: (error) => (error as ApiError).toBody(),
   });
   return async (request, response) => {
+    // Load balancers ask with HEAD, which oRPC does not route. Node has already marked the reply as bodiless.
+    if (request.method === 'HEAD') request.method = 'GET';
     const { matched } = await handler.handle(request, response, {
       prefix: API_PATH,
       context: { ...services, request, response },

@@ -35,6 +35,10 @@ test.each([
   expect(await refusalOf('/auth/phone', { method: 'POST', body })).toMatchObject(refusal);
 });
 
+test('the health check also answers HEAD', async () => {
+  expect((await member.request('/health', { method: 'HEAD' })).status).toBe(200);
+});
+
 test('an unknown route is a 404 in the same shape', async () => {
   expect(await refusalOf('/nothing')).toEqual({ status: 404, code: 'not_found', message: 'Not found' });
 });
