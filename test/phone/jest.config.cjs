@@ -5,6 +5,7 @@ const SHIPPED_UNBUILT =
 const SCRIPTS = '\\.[jt]sx?$';
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => {
     const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
