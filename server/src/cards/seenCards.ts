@@ -1,7 +1,7 @@
 import { ApiError } from '@inyeon/contract';
 import type { Card, SeenCard } from '@inyeon/contract';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
+import type { Placeholder, SQL } from 'drizzle-orm';
 import { users } from '../company/tables';
 import type { Queries } from '../db/database';
 import { found, isAnyOf, preparedOnce } from '../db/queries';
@@ -24,7 +24,8 @@ export interface ViewedRow extends Stored {
   requested: boolean;
 }
 
-export const idOf = (viewer: Viewer): string | null => ('id' in viewer ? viewer.id : null);
+export const idOf = (viewer: ViewerInQuery): string | Placeholder | null =>
+  'id' in viewer ? viewer.id : null;
 
 /** Rows of the viewer's company with what decides their form. They leave the server only through `present`. */
 export function selectViewed(
@@ -33,7 +34,7 @@ export function selectViewed(
   where: SQL | undefined,
   orderBy: SQL[] = [],
 ): Selecting<ViewedRow> {
-  const me = 'id' in viewer ? viewer.id : null;
+  const me = idOf(viewer);
   return db
     .select({
       ...STORED,

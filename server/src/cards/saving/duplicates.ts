@@ -54,7 +54,7 @@ function matchesOf(first: SQL): SQL {
 }
 
 const selectMatches = preparedView<{ keys: string[] }>((viewer) => {
-  const mine = sql`${cards.ownerId} = ${'id' in viewer ? viewer.id : null}`;
+  const mine = sql`${cards.ownerId} = ${idOf(viewer)}`;
   const nearest = sql`order by ${mine} desc, ${seenInFull(viewer)} desc limit ${MOST_PER_KEY}`;
   return sql`${cards.id} = any(array(select match.id from ${matchesOf(nearest)}))`;
 });
