@@ -1,2 +1,3 @@
+export * from './filterKeys';
 export * from './inputs';
 export * from './models';

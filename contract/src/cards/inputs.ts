@@ -5,6 +5,7 @@ import type { ContactField } from '../contact/fields';
 import { tidy } from '../contact/plainText';
 import { LIMITS } from '../limits';
 import { MediaKey } from '../media/models';
+import { distinctTags } from './filterKeys';
 import { BOOKS, CARD_SOURCES, SHARE_SCOPES } from './models';
 
 const eachField = <Value extends z.ZodType>(value: Value): Record<ContactField, Value> =>
@@ -14,10 +15,7 @@ export const ContactInput = z.object(eachField(ShortText.nullish()));
 
 const Tag = ShortText.overwrite((tag) => tidy(tag).replace(/^[#＃\s]+/, ''));
 
-export const Tags = z
-  .array(Tag.max(LIMITS.tagLength))
-  .overwrite((tags) => [...new Set(tags.filter(Boolean))])
-  .max(LIMITS.tagsPerCard);
+export const Tags = z.array(Tag.max(LIMITS.tagLength)).overwrite(distinctTags).max(LIMITS.tagsPerCard);
 
 /** What a person can type on a card. */
 export const CardContent = ContactInput.extend({ memo: LongText.nullish(), tags: Tags.optional() });

@@ -12,8 +12,18 @@ import type { CardRow } from './tables';
 import { ANY_MEMBER, existsFor, seenInFull } from './visibility';
 import type { MemberViewer, Viewer, ViewerInQuery } from './visibility';
 
-const { fullText, openText, sortKey, companyKey, fieldTimes, writtenAt, addedBy, bookmarkedBy, ...STORED } =
-  getTableColumns(cards);
+const {
+  fullText,
+  openText,
+  sortKey,
+  companyKey,
+  tagKeys,
+  fieldTimes,
+  writtenAt,
+  addedBy,
+  bookmarkedBy,
+  ...STORED
+} = getTableColumns(cards);
 
 type Stored = Pick<CardRow, keyof typeof STORED>;
 

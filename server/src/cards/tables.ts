@@ -79,6 +79,8 @@ export const cards = pgTable(
     emailKey: uuid(),
     nameAndCompanyKey: uuid(),
     companyKey: uuid(),
+    /** The `tagKey` of each tag, in the same order. */
+    tagKeys: text().array().notNull().default([]),
     /** The time of the last edit to each field that has had one. */
     fieldTimes: jsonb().$type<Record<string, string>>().notNull().default({}),
   },
@@ -97,7 +99,7 @@ export const cards = pgTable(
       .where(sql`not ${table.deleted} and ${table.shareScope} = 'company'`),
     // Every search of a GIN index reads its whole pending list, so that is kept short.
     index('cards_by_list_entry')
-      .using('gin', table.sharedWith, table.bookmarkedBy, table.tags)
+      .using('gin', table.sharedWith, table.bookmarkedBy, table.tagKeys)
       .with({ gin_pending_list_limit: 256 }),
     index().on(table.companyKey),
     ...[table.mobileKey, table.emailKey, table.nameAndCompanyKey, table.imageKey, table.photoKey].map((key) =>

@@ -52,6 +52,22 @@ describe('filters', () => {
       expect(await namesIn(outsider, { book, canOpen, ...filter })).toEqual([]);
   });
 
+  test('a tag is one value whatever its case and spacing, and each card keeps its own spelling', async () => {
+    const { member } = await addOffice(server);
+    const first = await save(member, { name: '가', tags: ['VIP 고객', 'vip 고객', 'C++'] });
+    const second = await save(member, { name: '나', tags: ['vip고객', 'C'] });
+    expect([first.tags, second.tags]).toEqual([
+      ['VIP 고객', 'C++'],
+      ['vip고객', 'C'],
+    ]);
+    expect(await namesIn(member, { tag: 'Vip 고객' })).toEqual(['나', '가']);
+    expect((await member.api.cards.filterValues({ book, of: 'tag' })).items).toEqual([
+      { value: 'VIP 고객', count: 2 },
+      { value: 'C', count: 1 },
+      { value: 'C++', count: 1 },
+    ]);
+  });
+
   test("a locked card's tags are not offered", async () => {
     const tagsFor = async (person: typeof member, q?: string) =>
       (await person.api.cards.filterValues({ book, of: 'tag', q })).items;

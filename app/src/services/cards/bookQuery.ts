@@ -1,4 +1,4 @@
-import { searchTerms, searchTextOf } from '@inyeon/contract';
+import { companyNameKey, searchTerms, searchTextOf, tagKey } from '@inyeon/contract';
 import type { Book, Card, CardFilter, SeenCard, User } from '@inyeon/contract';
 import { titleOf } from './cardNames';
 
@@ -33,7 +33,7 @@ function isInBook({ card, inTeamBook }: Listed, book: Book, viewer: Viewer): boo
 function hasDetails(card: Card, { tag, ownerId, from, to }: CardFilter): boolean {
   const createdAt = Date.parse(card.createdAt);
   return (
-    (!tag || card.tags.includes(tag)) &&
+    (!tag || card.tags.map(tagKey).includes(tagKey(tag))) &&
     (!ownerId || card.ownerId === ownerId) &&
     (!from || createdAt >= Date.parse(from)) &&
     (!to || createdAt < Date.parse(to))
@@ -41,7 +41,8 @@ function hasDetails(card: Card, { tag, ownerId, from, to }: CardFilter): boolean
 }
 
 function passes(card: SeenCard, filter: CardFilter): boolean {
-  if (filter.companyName && card.companyName !== filter.companyName) return false;
+  if (filter.companyName && companyNameKey(card.companyName) !== companyNameKey(filter.companyName))
+    return false;
   if (filter.canOpen === card.locked) return false;
   return card.locked ? !(filter.tag || filter.ownerId || filter.from || filter.to) : hasDetails(card, filter);
 }

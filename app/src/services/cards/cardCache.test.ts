@@ -63,7 +63,12 @@ describe('after a restart', () => {
   function restarted() {
     const device = newDevice();
     const cache = device.start();
-    const mine = card('mine', { name: '홍길동', ownerId: 'me', inMyBook: true, tags: ['전시회'] });
+    const mine = card('mine', {
+      name: '홍길동',
+      ownerId: 'me',
+      inMyBook: true,
+      tags: ['전시회', 'VIP 고객'],
+    });
     const old = card('old', { mobile: '+821099990000', createdAt: '2026-03-01T00:00:00.000Z' });
     cache.keep([mine, locked('shut'), old], { book: 'company', order: 'newest' });
     cache.keep([old], { book: 'team', order: 'name' });
@@ -80,6 +85,8 @@ describe('after a restart', () => {
     [{ q: '010-9999' }, ['old']],
     [{ q: '미르내' }, ['shut']],
     [{ tag: '전시회' }, ['mine']],
+    [{ tag: 'vip고객' }, ['mine']],
+    [{ companyName: '가람솔테크 주식회사' }, ['mine', 'old']],
     [{ ownerId: 'colleague' }, ['old']],
     [{ from: '2027-01-01T00:00:00+09:00' }, ['mine']],
     [{ canOpen: true }, ['mine', 'old']],

@@ -1,4 +1,4 @@
-import { searchKey } from '@inyeon/contract';
+import { companyNameKey, searchKey, tagKey } from '@inyeon/contract';
 import type { CardFilter, SeenCard } from '@inyeon/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -16,14 +16,15 @@ interface FilterValue {
 }
 
 function countValues(cards: SeenCard[], { of, q = '' }: ValuesQuery): FilterValue[] {
-  const counts = new Map<string, number>();
+  const tallies = new Map<string, FilterValue>();
+  const keyOf = of === 'tag' ? tagKey : companyNameKey;
   const tagsOf = (card: SeenCard): string[] => (card.locked ? [] : card.tags);
   for (const value of cards.flatMap((card) => (of === 'tag' ? tagsOf(card) : card.companyName))) {
-    counts.set(value, (counts.get(value) ?? 0) + 1);
+    const tally = tallies.get(keyOf(value)) ?? { value, count: 0 };
+    tallies.set(keyOf(value), { ...tally, count: tally.count + 1 });
   }
-  return [...counts]
-    .filter(([value]) => value && searchKey(value).includes(searchKey(q)))
-    .map(([value, count]) => ({ value, count }))
+  return [...tallies.values()]
+    .filter(({ value }) => value && searchKey(value).includes(searchKey(q)))
     .sort((a, b) => b.count - a.count);
 }
 

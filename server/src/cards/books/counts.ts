@@ -36,8 +36,9 @@ export async function listFilterValues(
 ): Promise<Tally[]> {
   const tallies =
     of === 'tag'
-      ? sql`select unnest(${cards.tags}) collate "C" as value, count(*)::int from ${cards}
-          where ${isSelected(viewer, { book, canOpen: true, only: hasTerms(cards.fullText, q) })} group by 1`
+      ? sql`select min(tag collate "C") as value, count(distinct id)::int from (
+          select ${cards.id}, unnest(${cards.tags}) as tag, unnest(${cards.tagKeys}) collate "C" as key from ${cards}
+          where ${isSelected(viewer, { book, canOpen: true, only: hasTerms(cards.fullText, q) })}) tagged group by key`
       : sql`select min(${cards.companyName} collate "C") as value, count(*)::int from ${cards}
           where ${isSelected(viewer, { book, only: and(isNotNull(cards.companyKey), hasTerms(cards.openText, q)) })}
           group by ${cards.companyKey}`;

@@ -1,4 +1,4 @@
-import { searchTerms } from '@inyeon/contract';
+import { searchTerms, tagKey } from '@inyeon/contract';
 import type { Book, CardFilter } from '@inyeon/contract';
 import { and, eq, gte, lt, not, or, sql } from 'drizzle-orm';
 import type { SQL, SQLWrapper } from 'drizzle-orm';
@@ -43,7 +43,7 @@ export function selectionFor(
   const { book, q = '', companyName, tag, ownerId, from, to, canOpen, only } = filter;
   const visible = seenInFull(viewer);
   const inside = and(
-    given(tag, (value) => listHolds(cards.tags, value)),
+    given(tag, (value) => listHolds(cards.tagKeys, tagKey(value))),
     given(ownerId, (value) => eq(cards.ownerId, value)),
     given(from, (value) => gte(cards.createdAt, asTime(value))),
     given(to, (value) => lt(cards.createdAt, asTime(value))),

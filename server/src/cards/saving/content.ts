@@ -2,10 +2,11 @@ import {
   ApiError,
   CONTACT_FIELDS,
   LIMITS,
+  companyNameKey,
   correctContact,
-  lettersAndDigits,
   searchKey,
   searchTextOf,
+  tagKey,
   tidy,
   withoutLegalForm,
 } from '@inyeon/contract';
@@ -49,15 +50,14 @@ export const isMemoTooLong = ({ memo }: Content): boolean => (memo?.length ?? 0)
 
 const SORT_KEY_LENGTH = 40;
 
-/** The same for every spelling of a customer's name, such as (주)한빛 and 한빛 주식회사. */
 export const companyKeyOf = (companyId: string, companyName: string): string =>
-  digest(companyId + (lettersAndDigits(withoutLegalForm(companyName)) || companyName));
+  digest(companyId + companyNameKey(companyName));
 
 /** Content with the columns that are derived from it. */
 export function contentColumns(
   companyId: string,
   content: Content,
-): Content & MatchKeys & Pick<CardRow, 'openText' | 'fullText' | 'sortKey' | 'companyKey'> {
+): Content & MatchKeys & Pick<CardRow, 'openText' | 'fullText' | 'sortKey' | 'companyKey' | 'tagKeys'> {
   if (!isNamed(content)) throw new ApiError('name_required');
   if (isMemoTooLong(content))
     throw new ApiError('invalid_input', {
@@ -72,6 +72,7 @@ export function contentColumns(
     fullText: full,
     sortKey: [...heading].slice(0, SORT_KEY_LENGTH).join(''),
     companyKey: content.companyName ? companyKeyOf(companyId, content.companyName) : null,
+    tagKeys: content.tags.map(tagKey),
   };
 }
 

@@ -55,6 +55,7 @@ const ERASED = {
   photoKey: null,
   sortKey: '',
   companyKey: null,
+  tagKeys: [],
   sharedWith: [],
   addedBy: [],
   bookmarkedBy: [],
