@@ -15,6 +15,8 @@ export type AddressPart = 'postcode' | 'region' | 'district' | 'street' | 'unit'
 
 const DISTRICT = anyOf(DISTRICT_WORDS);
 const POSTCODE = '(?<![\\d-])(?:\\d{5}|\\d{3}-\\d{3})(?![\\d-])';
+/** Swedish and Polish postcodes. */
+export const SPLIT_POSTCODE = '(?:\\d{3} \\d\\d|\\d\\d-\\d{3})';
 const REGION = `${PROVINCE}(?= |$|[가-힣]{1,4}[시군구])`;
 
 const KOREAN: Record<AddressPart, RegExp> = {
@@ -34,6 +36,7 @@ const LATIN: Record<AddressPart, RegExp> = {
       ...Object.values(POSTCODE_SHAPES).map(({ source }) => source),
       '(?<![\\d-])(?:\\d{5,6}|\\d{3}-\\d{3}|(?<![가-힣] )\\d{3}-\\d{4})(?![\\d-])|(?:^|[,-] ?)\\d{4}(?: ?[A-Z]{2})? [A-Z][^ ]+$',
       '\\b[A-Z]{1,2}-\\d{4,5} [A-Z]|[a-z] ?- ?\\d{3} ?\\d{3}\\b',
+      `(?:^|[,\\d] |SE-)${SPLIT_POSTCODE} [A-Z]\\D+$`,
     ].join('|'),
   ),
   region: new RegExp(`\\b(?:${COUNTRIES.map(({ places }) => places).join('|')})\\b|[都道府県省市]`, 'i'),
@@ -47,6 +50,7 @@ const LATIN: Record<AddressPart, RegExp> = {
       '- ?(?:ro|daero|gil|dong|ri|chome)\\b|[a-z]daero\\b',
       '(?:stra(?:ss|ß|b)e|str\\.?|weg|platz|allee|gasse|ring|damm|ufer|straat|laan|gracht|gatan) ?\\d',
       '\\d(?:丁目|号)',
+      `[a-z]{3} \\d{1,4},? ${SPLIT_POSTCODE} [a-z]`,
       '^\\d{1,4}[a-z]?,? [a-z]{3,} [a-z]{2}|^\\d{5} [a-z]{3,} [a-z]{3,}[,.] .* [a-z]{2}\\b|[a-z]{3}\\.? \\d{1,4} ?[a-z]?(?:-\\d+)?[, |·]+(?:[a-z]{1,2}-)?\\d{4,5} [a-z]',
     ].join('|'),
     'i',

@@ -25,6 +25,9 @@ describe('findAddresses', () => {
     '대전 유성구 테크노2로 187 ¶ 미건월드 2차 B-315',
     'Office 305, Marina Plaza ¶ P.O. Box 4410, Dubai',
     '40 Hay St ¶ Subiaco WA 6008',
+    'Hamnplan 9 ¶ 753 19 Uppsala, Sweden',
+    'Prosta 51 ¶ 00-838 Warszawa',
+    '대전 유성구 대학로 99 ¶ 본부동 2층',
   ])('reads %s whole', (sketch) => expect(addressesOn(sketch)).toEqual([sketch.replaceAll(' ¶', '')]));
 
   it.each([

@@ -15,9 +15,9 @@ import {
 } from '../vocabulary/places';
 import { LATIN_TITLE } from '../vocabulary/titles';
 import { anyOf, words } from '../vocabulary/words';
-import { addressParts, koreanAddressStart } from './addressParts';
+import { addressParts, koreanAddressStart, SPLIT_POSTCODE } from './addressParts';
 
-const OFFICE = `(?:${HEAD_OFFICE}|(?:[가-힣\\d]{1,4} ?|[a-z&]+ )?${OTHER_OFFICE})(?![a-z])`;
+const OFFICE = `(?:${HEAD_OFFICE}|(?:[가-힣\\d]{1,4} ?|[a-z&]+ )?${OTHER_OFFICE})(?![a-z]|[동관] )`;
 /** Here the word is part of the address. In Korea such a number is the building's. */
 const NUMBERED_OFFICE = 'office (?:no\\b|#|\\d+,(?! ?\\S+(?:ro|gil)\\b))';
 const LABEL = new RegExp(
@@ -35,7 +35,10 @@ const NOTICE_AFTER = /(?<= )\(?(?:사업자|등록번호|계좌|영업시간|대
 /** A street need not say that it is one: the postcode on the next line does. */
 const NAME_AND_NUMBER =
   /^\p{Lu}[\p{sc=Latin} .'-]{3,} \d{1,4} ?[a-z]?(?:-\d+)?,?$|^[A-Z]?\d{1,5} [A-Z\d][\w .'-]*[a-z]{2}\.?,?$/u;
-const POSTCODE_AND_TOWN = /^(?:[A-Z]{1,2}-)?\d{4,5} \p{Lu}\D+$|^[A-Za-z .]+, [A-Z]{2} \d{5}/u;
+const POSTCODE_AND_TOWN = new RegExp(
+  `^(?:[A-Z]{1,2}-)?(?:\\d{4,5}|${SPLIT_POSTCODE}) \\p{Lu}\\D+$|^[A-Za-z .]+, [A-Z]{2} \\d{5}`,
+  'u',
+);
 const TOWN = /^(?:\p{Lu}[\p{sc=Latin}.'-]+(?:,? |,?$)){1,4}$/u;
 /** A village, a town and a county. */
 const MOST_TOWN_LINES = 3;

@@ -20,6 +20,8 @@ const MISREADS: [RegExp, (match: string) => string][] = [
   [/(?<=\d)이(?=[\d호])|(?<![가-힣])이(?=0\W{0,2}\d{4})/g, () => '01'],
   // The dots of a telephone number.
   [/(?<![\d-])0\d{1,2}[.,] ?\d{3,4}[.,] ?\d{4}/g, (number) => number.replaceAll(',', '.')],
+  // An icon between two telephone numbers, read as a digit.
+  [/(?<=\d{3}[-. ]\d{4}[ /|]* )\d(?= 0\d{1,2}[-. )]\d{3})/g, () => '|'],
   // A lost space after a telephone number, or between a house number and its street.
   [/(?<=\d{3}[-. ]\d{3})\d(?=0\d{1,2}[-.)]\d|[a-z]{3})|\d(?=[A-Z][a-z]{3})/g, (digit) => `${digit} `],
 ];

@@ -36,8 +36,18 @@ function guessFax(others: PrintedNumber[], phone: PrintedNumber | undefined): Pr
     : { ...last, unsure: true };
 }
 
+/** American numbers do not tell their type, but a fax has the office's area code and comes after its number. */
+function guessAmericanMobile(numbers: PrintedNumber[]): PrintedNumber | undefined {
+  const [first, second] = numbers;
+  if (!first?.value.startsWith('+1') || first.labels.length > 0 || !second || numbers.some(isMobile))
+    return undefined;
+  const isElsewhere = second.labels.length === 0 && second.value.slice(0, 5) !== first.value.slice(0, 5);
+  return isElsewhere || says(second, 'phone') ? first : undefined;
+}
+
 export function assignNumbers(numbers: PrintedNumber[]): Record<PhoneField, PrintedNumber | undefined> {
-  const landlines = numbers.filter((number) => !isMobile(number));
+  const guessed = guessAmericanMobile(numbers);
+  const landlines = numbers.filter((number) => !isMobile(number) && number !== guessed);
   const mobile = bestOf(numbers.filter(isMobile), (number) =>
     weigh([
       [says(number, 'mobile'), 1],
@@ -48,8 +58,12 @@ export function assignNumbers(numbers: PrintedNumber[]): Record<PhoneField, Prin
   const phone = bestAbove(landlines, asPhone, -5);
   const others = landlines.filter((number) => number !== phone);
   const fax = landlines.find((number) => says(number, 'fax')) ?? guessFax(others, phone);
-  // American numbers do not tell their type, so beside icons the first may as well be the mobile.
+  // Beside icons, an American office's number may as well be the mobile.
   const mayBeMobile =
-    !mobile && phone?.value.startsWith('+1') && phone.labels.length === 0 && others.length > 0;
-  return { mobile, phone: phone && mayBeMobile ? { ...phone, unsure: true } : phone, fax };
+    !mobile && phone?.value.startsWith('+1') && phone.labels.length === 0 && numbers.length > 1;
+  return {
+    mobile: guessed ? { ...guessed, unsure: true } : mobile,
+    phone: phone && mayBeMobile ? { ...phone, unsure: true } : phone,
+    fax,
+  };
 }

@@ -50,6 +50,22 @@ describe('labels', () => {
 });
 
 describe('numbers', () => {
+  it.each(['737-555-0166 ¶ Office: 512-555-0102', '737.555.0166 / 512.555.0102'])(
+    'guess an American mobile, and no fax, in %s',
+    (sketch) => {
+      expect(assigned(`${sketch} ¶ Austin, TX 78704`)).toMatchObject({
+        mobile: { value: '+17375550166', unsure: true },
+        phone: { value: '+15125550102' },
+        fax: undefined,
+      });
+    },
+  );
+
+  it.each(['042-345-6789 0 010-2345-6789', '042.345.6789/ 8 010.2345.6789'])(
+    'do not gain the icon between them as a digit in %s',
+    (sketch) => expect(numbersOn(sketch)).toEqual({ mobile, phone }),
+  );
+
   it.each(['O1O-2345-67B9', '이0-2345-6789', '6010-2345-6789'])('are put right in %s', (sketch) => {
     expect(numbersOn(sketch)).toEqual({ mobile });
   });
