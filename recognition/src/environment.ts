@@ -8,4 +8,4 @@ export const RECOGNISER_ENVIRONMENT = { MALLOC_ARENA_MAX: '1' };
  * Node's flags for that process. V8 otherwise collects its whole heap once a card, which takes 40 ms.
  * A small young generation gives back the memory that this costs.
  */
-export const RECOGNISER_FLAGS = ['--heap-growing-percent=200', '--max-semi-space-size=4'];
+export const RECOGNISER_FLAGS = ['--heap-growing-percent=200', '--max-semi-space-size=8'];

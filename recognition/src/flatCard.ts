@@ -18,7 +18,7 @@ interface Look extends Sensitivity {
   squeeze: number;
 }
 
-const GLANCE: Look = { area: 130_000, squeeze: 1, pixel: 0.15, blob: 0.3 };
+const GLANCE: Look = { area: 100_000, squeeze: 1, pixel: 0.15, blob: 0.3 };
 const CLOSE_LOOK: Look = {
   area: 270_000,
   squeeze: 0.8,
@@ -26,8 +26,7 @@ const CLOSE_LOOK: Look = {
   blob: 0.5,
 };
 const CLOSEST_AREA = 480_000;
-const SKETCH_SIDE = 448;
-const CARD_SIDE = { least: 800, most: 1200 };
+const CARD_SIDE = { least: 800, most: 1080 };
 const FEWEST_LINES = 3;
 const MOST_TILT = 0.06;
 /** Lines lower than this in the detector's pixels start to run into each other. */
@@ -52,13 +51,13 @@ export async function flattenCard(detector: Detector, photo: Photo): Promise<Fla
       space,
       how,
     );
-  const sketch = await resize(photo.overview, withLongSide(photo.overview, SKETCH_SIDE));
+  const { sketch } = photo;
   const glance = detector(await resize(sketch, detectorSize(sketch, GLANCE.area)));
   // This runs while the detector's thread glances.
   const gradients = gradientsOf(sketch);
   const flattenAround = async (text: Box[]): Promise<FlatCard & { outline: Quad }> => {
     const outline = findOutline(gradients, text);
-    const raster = await cutOut(photo, outline, sketch);
+    const raster = await cutOut(photo, outline);
     return { outline, raster, boxes: await look(raster, CLOSE_LOOK) };
   };
 
@@ -88,7 +87,7 @@ export async function flattenCard(detector: Detector, photo: Photo): Promise<Fla
   return { raster, boxes: [...boxes, ...overlooked] };
 }
 
-async function cutOut({ overview, closeUp }: Photo, outline: Quad, sketch: Size): Promise<Raster> {
+async function cutOut({ overview, sketch, closeUp }: Photo, outline: Quad): Promise<Raster> {
   const { raster, corners } = await closeUp(
     mapQuad(outline, ({ x, y }) => ({
       x: (x * overview.width) / sketch.width,

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
-import { toSharp, type Raster } from './photo/raster';
+import { greyOf, type Raster } from './photo/raster';
 
 export type QrReader = (card: Raster) => Promise<string[]>;
 
@@ -11,12 +11,13 @@ export async function loadQrReader(): Promise<QrReader> {
   await prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer }, fireImmediately: true });
 
   return async (card) => {
-    const rgba = await toSharp(card).ensureAlpha().raw().toBuffer();
-    const data = new Uint8ClampedArray(rgba.buffer as ArrayBuffer, rgba.byteOffset, rgba.length);
-    const found = await readBarcodes(
-      { data, width: card.width, height: card.height, colorSpace: 'srgb' },
-      { formats: ['QRCodeModel2'], tryRotate: false, textMode: 'Plain' },
-    );
+    // As a PGM file, which takes the library half as long as four channels of pixels do.
+    const image = Buffer.concat([Buffer.from(`P5 ${card.width} ${card.height} 255\n`), greyOf(card)]);
+    const found = await readBarcodes(image, {
+      formats: ['QRCodeModel2'],
+      tryRotate: false,
+      textMode: 'Plain',
+    });
     return found.map((code) => code.text);
   };
 }

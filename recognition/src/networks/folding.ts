@@ -1,7 +1,5 @@
 import { attribute, type GraphNode, type OnnxModel } from './onnxModel';
 
-const FLOAT_BYTES = 4;
-
 /** The learnt `x · scale + shift` that Paddle puts on both sides of each activation. */
 interface Scaling {
   scale: number;
@@ -22,12 +20,12 @@ export function foldElementwiseWork(model: OnnxModel): void {
     const rest = plusThree && model.chainAfter(plusThree, ['Clip', 'Mul', 'Div', 'Mul', 'Add']);
     if (!rest) continue;
     const activation = defineHardSwish(model, rest[2]!.outputs[0], convolution.outputs[0]);
-    foldForward(model, activation, rest.slice(3), model.weightsOf(convolution)[1]!.byteLength / FLOAT_BYTES);
+    foldForward(model, activation, rest.slice(3), model.weightsOf(convolution)[1]!.length);
   }
 }
 
 function scalingOf(model: OnnxModel, nodes: GraphNode[]): Scaling {
-  const [scale, shift] = nodes.map((node) => model.weightsOf(node)[0]!.getFloat32(0, true));
+  const [scale, shift] = nodes.map((node) => model.weightsOf(node)[0]![0]);
   return { scale: scale!, shift: shift! };
 }
 
@@ -70,14 +68,14 @@ function reweigh(
   scale: number,
   newBias: (bias: number, kernelSum: number) => number,
 ): void {
-  const [kernels, biases] = model.weightsOf(convolution) as [DataView, DataView];
-  const kernelSize = kernels.byteLength / biases.byteLength;
-  for (let bias = 0; bias < biases.byteLength; bias += FLOAT_BYTES) {
+  const [kernels, biases] = model.weightsOf(convolution) as [Float32Array, Float32Array];
+  const kernelSize = kernels.length / biases.length;
+  for (let channel = 0; channel < biases.length; channel++) {
     let kernelSum = 0;
-    for (let at = bias * kernelSize; at < (bias + FLOAT_BYTES) * kernelSize; at += FLOAT_BYTES) {
-      kernelSum += kernels.getFloat32(at, true);
-      kernels.setFloat32(at, kernels.getFloat32(at, true) * scale, true);
+    for (let at = channel * kernelSize; at < (channel + 1) * kernelSize; at++) {
+      kernelSum += kernels[at]!;
+      kernels[at]! *= scale;
     }
-    biases.setFloat32(bias, newBias(biases.getFloat32(bias, true), kernelSum), true);
+    biases[channel] = newBias(biases[channel]!, kernelSum);
   }
 }

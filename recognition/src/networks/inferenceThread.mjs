@@ -1,5 +1,6 @@
 // Runs the networks on one core. Plain JavaScript, because a worker thread does not inherit the
 // TypeScript loader.
+import { on } from 'node:events';
 import { parentPort } from 'node:worker_threads';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
@@ -23,9 +24,9 @@ async function answer({ network, model, planes, dims }) {
   return Object.fromEntries(Object.entries(tensors).map(([name, { data, dims }]) => [name, { data, dims }]));
 }
 
-parentPort.on('message', (request) =>
-  answer(request).then(
+for await (const [request] of on(parentPort, 'message')) {
+  await answer(request).then(
     (outputs) => parentPort.postMessage({ outputs }),
     (error) => parentPort.postMessage({ error }),
-  ),
-);
+  );
+}

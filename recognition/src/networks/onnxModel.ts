@@ -1,6 +1,6 @@
 import protobuf from 'protobufjs';
 
-/** The part of ONNX's wire format that our three model files use. Types and opsets pass through unread. */
+/** The part of ONNX's wire format that Paddle's two model files use. Types and opsets pass through unread. */
 const SCHEMA = `
   syntax = "proto2";
   message Model { optional int32 irVersion = 1; optional Graph graph = 7; repeated bytes opsets = 8; }
@@ -64,10 +64,11 @@ export class OnnxModel {
 
   constructor(bytes: Uint8Array) {
     this.message = codec.decode(bytes) as unknown as ModelMessage;
-    for (const tensor of this.message.graph.weights) this.tensors.set(tensor.name, tensor);
     for (const node of this.message.graph.nodes) {
       const [name] = node.outputs;
-      if (node.operator === 'Constant') this.tensors.set(name, { ...node.attributes[0]!.t!, name });
+      const tensor = node.operator === 'Constant' && node.attributes[0]!.t!;
+      // Copied, because the file does not align its floats.
+      if (tensor) this.tensors.set(name, { ...tensor, name, raw: new Uint8Array(tensor.raw) });
       else this.producers.set(name, node);
     }
   }
@@ -92,10 +93,10 @@ export class OnnxModel {
   }
 
   /** The node's constant inputs, in order. Writing to them changes the model. */
-  weightsOf(node: GraphNode): DataView[] {
+  weightsOf(node: GraphNode): Float32Array[] {
     return node.inputs
       .flatMap((name) => this.tensors.get(name) ?? [])
-      .map(({ raw }) => new DataView(raw.buffer, raw.byteOffset, raw.byteLength));
+      .map(({ raw }) => new Float32Array(raw.buffer));
   }
 
   /** Stores a constant and returns its name. */

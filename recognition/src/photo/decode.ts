@@ -3,9 +3,9 @@ import { Worker } from 'node:worker_threads';
 import { LIMITS } from '@inyeon/contract';
 import sharp, { type Sharp } from 'sharp';
 import { RecognitionError } from '../errors';
-import { boundsOf, mapQuad, type Quad, type Size } from '../geometry/points';
+import { boundsOf, mapQuad, withLongSide, type Quad, type Size } from '../geometry/points';
 import { clamp } from '../statistics';
-import { toRaster, type Raster } from './raster';
+import { resize, stretch, toRaster, type Raster } from './raster';
 
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'heif'];
 const SMALLEST_SIDE = 16;
@@ -16,6 +16,7 @@ const SMALLEST_WORKING_SIDE = 1280;
 /** Below this many pixels across a card, its small print suffers. */
 const ENOUGH_CARD_SIDE = 760;
 const CLOSE_UP_SIDE = 1600;
+const SKETCH_SIDE = 448;
 
 // Each photo is seen once, so the cache would only hold memory.
 sharp.cache(false);
@@ -29,20 +30,33 @@ export interface CardView {
 export interface Photo {
   /** The whole photo at a size that is quick to work on. */
   overview: Raster;
+  /** The same, only large enough to find the card in. */
+  sketch: Raster;
   /** A part of the overview, decoded again if it is small there and the file holds more detail. */
   closeUp(corners: Quad): Promise<CardView>;
 }
 
 interface Source extends Size {
   open(): Sharp;
+  isJpeg?: boolean;
 }
 
 export async function decodePhoto(bytes: Buffer): Promise<Photo> {
   try {
     const source = await inspect(bytes);
-    const overview = await shrink(source.open(), workingSide(Math.max(source.width, source.height)));
-    if (Math.min(overview.width, overview.height) < SMALLEST_SIDE) throw new RecognitionError('no_text');
-    return { overview, closeUp: (corners) => closeUp(source, { raster: overview, corners }) };
+    const side = workingSide(Math.max(source.width, source.height));
+    const { width, height } = withLongSide(source, side);
+    if (Math.min(width, height) < SMALLEST_SIDE) throw new RecognitionError('no_text');
+    const decoding = shrink(source.open(), side);
+    const sketchSize = withLongSide(source, SKETCH_SIDE);
+    // libjpeg decodes a small copy of a modest photo as fast as the large one shrinks, and need not wait for it.
+    const [overview, sketch] = await Promise.all([
+      decoding,
+      source.isJpeg && width === source.width
+        ? stretch(source.open().toColourspace('srgb'), sketchSize)
+        : decoding.then((whole) => resize(whole, sketchSize)),
+    ]);
+    return { overview, sketch, closeUp: (corners) => closeUp(source, { raster: overview, corners }) };
   } catch (cause) {
     throw cause instanceof RecognitionError ? cause : new RecognitionError('not_an_image', { cause });
   }
@@ -57,7 +71,7 @@ async function inspect(bytes: Buffer): Promise<Source> {
   const { format, compression, autoOrient: size } = await open().metadata();
   if (!PHOTO_FORMATS.includes(format)) throw new RecognitionError('not_an_image');
   if (size.width * size.height > LIMITS.photoPixels) throw new RecognitionError('image_too_large');
-  return compression === 'hevc' ? decodeHeic(bytes) : { ...size, open };
+  return compression === 'hevc' ? decodeHeic(bytes) : { ...size, open, isJpeg: format === 'jpeg' };
 }
 
 /**

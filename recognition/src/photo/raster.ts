@@ -20,8 +20,12 @@ export async function toRaster(image: Sharp): Promise<Raster> {
   return { rgb: data, width: info.width, height: info.height };
 }
 
-export function resize(raster: Raster, { width, height }: Size): Promise<Raster> {
-  return toRaster(toSharp(raster).resize(width, height, { fit: 'fill', kernel: 'cubic' }));
+export function stretch(image: Sharp, { width, height }: Size): Promise<Raster> {
+  return toRaster(image.resize(width, height, { fit: 'fill', kernel: 'cubic' }));
+}
+
+export function resize(raster: Raster, size: Size): Promise<Raster> {
+  return stretch(toSharp(raster), size);
 }
 
 export function greyOf({ rgb, width, height }: Raster): Uint8Array {

@@ -12,11 +12,11 @@ function output(path, certainty, rival = path) {
   });
 }
 
-function read(paddle, head) {
-  const runs = readSymbols(paddle.map((frame, index) => ({ paddle: frame, head: head[index] })));
+function read(paddle, own) {
+  const runs = readSymbols(paddle.map((frame, index) => ({ paddle: frame, own: own[index] })));
   return {
     text: runs.map((run) => KINDS[run.kind]).join(''),
-    least: Math.min(...runs.map((run) => run.peak)),
+    least: Math.min(...runs.map((run) => run.certainty)),
   };
 }
 

@@ -1,16 +1,17 @@
-import { BLANK, KINDS, SPACE, SYLLABLE } from '../networks/alphabet';
+import { BLANK, KINDS, SYLLABLE, UNREADABLE } from '../networks/alphabet';
 import type { Frame } from '../networks/reader';
 import { readSymbols } from './consensus';
 import { greedyRuns, type Run } from './ctc';
 import type { Glyph } from './glyph';
 import { spellSyllables } from './syllables';
 
-const MOST_SYLLABLE_FRAMES = 3;
-const LONG_RUN = 2;
-const WIDE = /[A-Zmw@]/;
-const NEIGHBOUR_FRAMES = 7;
+const NEIGHBOUR_FRAMES = 14;
+/** An upright stroke this many frames past a syllable's middle is still its vowel, as in 이. */
+const VOWEL_REACH = 3;
+/** In frames from a syllable: where Paddle's clear letters count again, and where all that it sees does. */
+const CLEARANCE = { letters: 3, all: 5 };
 
-/** Turns a line's frames into characters: Hangul from our head, and the rest from both outputs. */
+/** Turns a line's frames into characters: Hangul from our network, and the rest from both. */
 export function decodeFrames(frames: Frame[]): Glyph[] {
   const syllables = withoutMisreadLatin(readSyllables(frames), frames);
   return [...syllables, undefined].flatMap((next, index) => {
@@ -21,23 +22,11 @@ export function decodeFrames(frames: Frame[]): Glyph[] {
 
 function readSyllables(frames: Frame[]): Glyph[] {
   const phrases: Run[][] = [[]];
-  for (const run of greedyRuns(frames.map((frame) => frame.head))) {
-    if (run.kind === SYLLABLE) phrases.at(-1)!.push(...splitRun(run));
-    else if (run.kind !== SPACE) phrases.push([]);
+  for (const run of greedyRuns(frames.map((frame) => frame.own))) {
+    if (run.kind === SYLLABLE || run.kind === UNREADABLE) phrases.at(-1)!.push(run);
+    else phrases.push([]);
   }
   return phrases.flatMap((runs) => spellSyllables(runs, frames));
-}
-
-/** Narrow syllables can follow each other with no blank frame between them. */
-function splitRun(run: Run): Run[] {
-  const length = run.last - run.first + 1;
-  const count = Math.ceil(length / MOST_SYLLABLE_FRAMES);
-  const startOf = (index: number): number => run.first + Math.round((index * length) / count);
-  return Array.from({ length: count }, (_, index) => ({
-    ...run,
-    first: startOf(index),
-    last: startOf(index + 1) - 1,
-  }));
 }
 
 /** A doubtful syllable with no Korean around it, where Paddle reads a clear letter, is that letter. */
@@ -51,7 +40,7 @@ function withoutMisreadLatin(syllables: Glyph[], frames: Frame[]): Glyph[] {
     return (
       syllable.confidence > 0.95 ||
       syllables.some((other) => other.confidence > 0.8 && isNear(other, NEIGHBOUR_FRAMES)) ||
-      !letters.some((letter) => letter.peak > syllable.confidence && isNear(letter, 1))
+      !letters.some((letter) => letter.certainty > syllable.confidence && isNear(letter, 2))
     );
   });
 }
@@ -62,16 +51,20 @@ function symbolsBetween(frames: Frame[], previous: Glyph | undefined, next: Glyp
     // Paddle knows no Hangul, and takes parts of a syllable for Latin.
     const clearance = Math.min(previous ? index : Infinity, next ? length - 1 - index : Infinity);
     const isTrusted =
-      clearance > 1 ||
-      (clearance === 1 && frame.paddle.some((odds, kind) => odds > 0.9 && /\w/.test(KINDS[kind]!)));
-    return isTrusted ? frame : { ...frame, paddle: frame.head };
+      clearance >= CLEARANCE.all ||
+      (clearance >= CLEARANCE.letters &&
+        frame.paddle.some((odds, kind) => odds > 0.9 && /\w/.test(KINDS[kind]!)));
+    return isTrusted ? frame : { ...frame, paddle: frame.own };
   });
-  if (between.every(({ head, paddle }) => head[BLANK]! > 0.5 && paddle[BLANK]! > 0.5)) return [];
-  return readSymbols(between).map(({ kind, peak, first, last }) => ({
-    character: KINDS[kind]!,
-    // A run this long may be a doubled character.
-    confidence: last - first >= LONG_RUN && !WIDE.test(KINDS[kind]!) ? 0.9 * peak : peak,
-    first: start + first,
-    last: start + last,
-  }));
+  if (between.every(({ own, paddle }) => own[BLANK]! > 0.5 && paddle[BLANK]! > 0.5)) return [];
+  const isItsVowel = ({ kind, first }: Run): boolean =>
+    previous !== undefined && first < VOWEL_REACH && /[Il1|]/.test(KINDS[kind]!);
+  return readSymbols(between)
+    .filter((run) => !isItsVowel(run))
+    .map(({ kind, certainty, first, last }) => ({
+      character: KINDS[kind]!,
+      confidence: certainty,
+      first: start + first,
+      last: start + last,
+    }));
 }

@@ -1,16 +1,11 @@
-import { isHangul, isLetterOrDigit, isPrinted, textOf } from './glyph';
-import { columnAt, countMarks, placeOf, widestGap } from './ink';
+import { isLetterOrDigit, isPrinted, textOf } from './glyph';
+import { columnAt, placeOf, widestGap } from './ink';
 import type { LineReading } from './lineReader';
 
-const SURE = 0.92;
-/** With fewer frames than this for each glyph, a doubled one can lose its twin. */
-const CRAMPED = 1.75;
-const ROOMY = 2.2;
-const MOST_LOST = 2;
+/** No spelling or format gives away a slip in a mailbox's name, so it has to be read more surely. */
+const SURE = { word: 0.9, mailbox: 0.96 };
 /** A word, where the user's part of an e-mail address counts as a word of its own. */
 const WORD = /[^\s@]+@?/g;
-/** How far the ink must thin out to part two marks. Letters have thin joints of their own, and digits do not. */
-const PARTING = { letters: 0.45, digits: 0.6 };
 
 /** Glyphs `from` up to `to` of a line, which lie between `start` and `end` along its box. */
 export interface Passage {
@@ -35,18 +30,11 @@ export function doubtfulPassages(line: LineReading): Passage[] {
   return passages;
 }
 
-/** Thin or doubled characters can vanish without lowering any confidence, so the ink is counted too. */
-function isDoubtful({ line: { glyphs, ink, pitch }, from, to, start, end }: Passage): boolean {
-  const word = glyphs.slice(from, to);
-  const text = textOf(word);
-  if (text.endsWith('@') || word.some((glyph) => glyph.confidence < SURE && isLetterOrDigit(glyph)))
-    return true;
-  if (word.some(isHangul)) return /111|\b1[층호]/.test(text);
-  if (pitch < CRAMPED && /\d\d/.test(text)) return true;
-  const parting = /[a-z]/i.test(text) ? PARTING.letters : PARTING.digits;
-  const surplus = countMarks(ink, columnAt(ink, start), columnAt(ink, end), parting) - word.length;
-  // A large surplus comes from a typeface with hairlines, whose letters fall into several marks each.
-  return surplus > 0 && surplus <= (pitch < ROOMY || /[1il]/.test(text) ? MOST_LOST : 0);
+function isDoubtful({ line, from, to }: Passage): boolean {
+  const word = line.glyphs.slice(from, to);
+  return textOf(word).endsWith('@')
+    ? word.some((glyph) => glyph.confidence < SURE.mailbox)
+    : word.some((glyph) => glyph.confidence < SURE.word && isLetterOrDigit(glyph));
 }
 
 /** Where to cut a line before the glyph at this index, so that no letter is halved. */

@@ -17,7 +17,7 @@ export function isPrinted({ character }: Glyph): boolean {
 }
 
 export function isLetterOrDigit({ character }: Pick<Glyph, 'character'>): boolean {
-  return /[\p{L}\d]/u.test(character);
+  return /[\p{L}\d\ufffd]/u.test(character);
 }
 
 export function middleOf({ first, last }: Glyph): number {

@@ -19,10 +19,9 @@ export interface Ink {
   box: Box;
   grey: Uint8Array;
   width: number;
-  /** For each column: the paper's level, how much darker the ink around it is, and its own share of that. */
+  /** For each column: the paper's level, how much darker the ink around it is, and whether it holds any. */
   paper: Float32Array;
   contrast: Float32Array;
-  coverage: Float32Array;
   isInked: boolean[];
 }
 
@@ -37,9 +36,8 @@ export function sampleInk(card: Raster, box: Box): Ink {
   const depths = darkest.map((level, column) => paper[column]! - level);
   const floor = Math.max(LEAST_CONTRAST, FAINTEST_SHARE * Math.max(...depths));
   const contrast = envelope(depths, INK_REACH).map((depth) => Math.max(floor, depth));
-  const coverage = depths.map((depth, column) => depth / contrast[column]!);
-  const isInked = Array.from(coverage, (share) => share > INKED_SHARE);
-  return { box, grey, width, paper, contrast, coverage, isInked };
+  const isInked = Array.from(depths, (depth, column) => depth > INKED_SHARE * contrast[column]!);
+  return { box, grey, width, paper, contrast, isInked };
 }
 
 /** The longest run of bare paper whose middle lies between two columns. */
@@ -53,18 +51,6 @@ export function widestGap({ isInked }: Ink, from: number, to: number): { middle:
     start = end + 1;
   }
   return widest;
-}
-
-/** How many separate marks lie between two columns, if they part where coverage falls below `parting`. */
-export function countMarks({ coverage }: Ink, from: number, to: number, parting: number): number {
-  let marks = 0;
-  let isInMark = false;
-  for (const share of coverage.subarray(Math.max(0, from), to)) {
-    const startsMark: boolean = !isInMark && share > parting + 0.15;
-    if (startsMark) marks++;
-    isInMark = startsMark || (isInMark && share >= parting);
-  }
-  return marks;
 }
 
 /** How far along the box a column lies, in pixels from its centre. */

@@ -12,20 +12,33 @@ export interface LineReading {
   ink: Ink;
   /** Placed in pixels along the box, from its centre. */
   glyphs: Glyph[];
-  /** The frames that each glyph had, with a syllable as one and a half glyphs. */
+  /** The columns of the strip that each glyph had, with a syllable as one and a half glyphs. */
   pitch: number;
 }
 
-/** `widening` stretches the line beyond its usual width. Calls that overlap run side by side. */
-export type LineReader = (box: Box, widening?: number) => Promise<LineReading>;
+interface Care {
+  /** Stretches the line beyond its usual width. */
+  widening: number;
+  asksPaddle: boolean;
+}
+
+const QUICKLY: Care = { widening: 1, asksPaddle: false };
+
+/** Calls that overlap run side by side. */
+export type LineReader = (box: Box, care?: Care) => Promise<LineReading>;
 
 export function lineReader(reader: Reader, card: Raster): LineReader {
-  return async (box, widening = 1) => {
+  return async (box, { widening, asksPaddle } = QUICKLY) => {
     const ink = sampleInk(card, box);
     const strip = toStrip(ink, widening);
-    const frames = await reader(strip.levels);
+    const frames = await reader(strip.levels, asksPaddle);
     const glyphs = glyphsOf(ink, strip, frames);
-    return { box, ink, glyphs, pitch: frames.length / (glyphs.length + glyphs.filter(isHangul).length / 2) };
+    return {
+      box,
+      ink,
+      glyphs,
+      pitch: strip.sources.length / (glyphs.length + glyphs.filter(isHangul).length / 2),
+    };
   };
 }
 

@@ -5,6 +5,7 @@ test.each([
   ['Gangse0-gu, UIsan', 'Gangseo-gu, Ulsan'],
   ['ECORAUM C0., LTD. CT0', 'ECORAUM CO., LTD. CTO'],
   ['0ffice lSO KlM', 'Office ISO KIM'],
+  ['30O Main St, 한빛/T타워', '300 Main St, 한빛IT타워'],
   ['vP CEo', 'VP CEO'],
   ['LindenstraBe 80', 'Lindenstraße 80'],
 ])('%s is %s', (read, printed) => {
@@ -21,6 +22,7 @@ test.each([
   'Al Gore',
   'LinkedIn',
   'HT16 0XR',
+  '영업/TF팀',
 ])('%s stays as it is', (text) => {
   expect(settleLookalikes(text)).toBe(text);
 });

@@ -1,26 +1,29 @@
 import { partOf } from '../geometry/boxes';
-import { FRAME_WIDTH, STRIP_HEIGHT } from '../networks/reader';
+import { PADDLE_FRAME_WIDTH } from '../networks/paddleReader';
+import { STRIP_HEIGHT } from '../networks/reader';
 import { clamp, sumOf } from '../statistics';
 import { align, type Pair } from './align';
 import { doubtfulPassages, type Passage } from './doubts';
-import { isPrinted, legibility, textOf, type Glyph } from './glyph';
+import { isHangul, isPrinted, legibility, textOf, type Glyph } from './glyph';
 import type { LineReader, LineReading } from './lineReader';
 
-const HOPELESS = 0.4;
-/** The frames that each glyph gets in the second reading. */
-const PITCH = { usual: 2.3, thinLetters: 3 };
+const ILLEGIBLE = 0.4;
+/** A syllable read with less confidence may be Hanja, or Latin letters. */
+const SURELY_HANGUL = 0.5;
+/** The columns that each glyph gets in the second reading. */
+const PITCH = { usual: 18, thinLetters: 24 };
 const THIN_LETTERS = /[ijl1][ijl1.].*@|^j.*@/i;
-const WIDENING = { least: 1.1, most: 2 };
+const WIDENING = { least: 1.2, most: 2 };
 /** Leaves room for descenders and underscores. */
-const HEIGHTENING = 1.12;
+const HEIGHTENING = 1.06;
 /** The most that one card reads again, in line heights. */
 const BUDGET = 28;
 
-/** Reads doubtful words again at another size. Agreement raises a character's confidence, and a dispute lowers it. */
+/** Reads doubtful words again at another size, with Paddle's help. Agreement raises a character's confidence, and a dispute lowers it. */
 export async function takeSecondLook(read: LineReader, lines: LineReading[]): Promise<LineReading[]> {
   let spent = 0;
   const passages = lines
-    .filter(({ glyphs }) => glyphs.length > 1 && legibility(glyphs) > HOPELESS)
+    .filter(({ glyphs }) => glyphs.length > 1)
     .sort((a, b) => urgency(b) - urgency(a))
     .flatMap(doubtfulPassages)
     .filter(({ line, start, end }) => (spent += (end - start) / line.box.height) < BUDGET);
@@ -35,9 +38,10 @@ export async function takeSecondLook(read: LineReader, lines: LineReading[]): Pr
   }));
 }
 
-/** E-mail addresses first, then phone numbers, then the rest from the largest type down. */
+/** E-mail addresses first, then phone numbers, then the rest from the largest type down, and the illegible last. */
 function urgency({ glyphs, box }: LineReading): number {
   const text = textOf(glyphs);
+  if (legibility(glyphs) < ILLEGIBLE) return -1 - 1 / box.height;
   return (text.includes('@') ? 2 : Number(/\d{3}\D{1,3}\d{3}/.test(text))) - 1 / box.height;
 }
 
@@ -46,7 +50,8 @@ async function reread(read: LineReader, { line, from, to, start, end }: Passage)
   const first = line.glyphs.slice(from, to);
   const pitch = THIN_LETTERS.test(textOf(first)) ? PITCH.thinLetters : PITCH.usual;
   const widening = HEIGHTENING * clamp(pitch / line.pitch, WIDENING.least, WIDENING.most);
-  const { glyphs } = await read({ ...partOf(box, start, end), height: box.height * HEIGHTENING }, widening);
+  const passage = { ...partOf(box, start, end), height: box.height * HEIGHTENING };
+  const { glyphs } = await read(passage, { widening, asksPaddle: first.some(mayBeKnownToPaddle) });
   const middle = (start + end) / 2;
   const second = glyphs.map((glyph) => ({
     ...glyph,
@@ -54,7 +59,7 @@ async function reread(read: LineReader, { line, from, to, start, end }: Passage)
     last: glyph.last + middle,
   }));
 
-  const frame = (box.height * FRAME_WIDTH) / STRIP_HEIGHT;
+  const frame = (box.height * PADDLE_FRAME_WIDTH) / STRIP_HEIGHT;
   const pairs = align(first.filter(isPrinted), second.filter(isPrinted), isSameLetter, frame);
   const fuller = substance(second) > substance(first) + 0.5 ? second : first;
   const settled = pairs.flatMap((pair) => {
@@ -64,6 +69,10 @@ async function reread(read: LineReader, { line, from, to, start, end }: Passage)
   return settled.some(isPrinted)
     ? settled.slice(settled.findIndex(isPrinted), settled.findLastIndex(isPrinted) + 1)
     : first;
+}
+
+function mayBeKnownToPaddle(glyph: Glyph): boolean {
+  return isPrinted(glyph) && (!isHangul(glyph) || glyph.confidence < SURELY_HANGUL);
 }
 
 /** How many characters are likely to be right. */

@@ -7,7 +7,7 @@ const ENOUGH_EVIDENCE = 0.7;
 /** In columns beyond the line's usual gap: where a gap starts to suggest a space, and where it proves one. */
 const GAP = { suggestive: 6, certain: 16 };
 
-/** Puts a space where the two outputs and the gap in the ink together speak for one. */
+/** Puts a space where the two networks and the gap in the ink together speak for one. */
 export function withSpaces(
   glyphs: Glyph[],
   frames: Frame[],
@@ -19,13 +19,13 @@ export function withSpaces(
     const next = glyphs[index + 1];
     if (!next) return [glyph];
     const between = frames.slice(glyph.last, next.first + 1);
-    const byHead = sumOf(between, (frame) => frame.head[SPACE]!);
+    const byOwn = sumOf(between, (frame) => frame.own[SPACE]!);
     const byPaddle =
-      isHangul(glyph) || isHangul(next) ? byHead / 5 : sumOf(between, (frame) => frame.paddle[SPACE]!);
+      isHangul(glyph) || isHangul(next) ? byOwn / 5 : sumOf(between, (frame) => frame.paddle[SPACE]!);
     const byInk = clamp((gaps[index]! - usualGap - GAP.suggestive) / (GAP.certain - GAP.suggestive), -0.5, 2);
     // A comma is often seen a little late, in the gap that follows it.
     const inkWeight = /[,.]/.test(next.character) || next.first - glyph.last < 2 ? 0 : ENOUGH_EVIDENCE;
-    const evidence = byHead + 2 * byPaddle + inkWeight * byInk + byHabit(glyph.character + next.character);
+    const evidence = byOwn + 2 * byPaddle + inkWeight * byInk + byHabit(glyph.character + next.character);
     if (evidence < ENOUGH_EVIDENCE) return [glyph];
     const confidence = Math.min(1, evidence / (2 * ENOUGH_EVIDENCE));
     return [glyph, { character: ' ', confidence, first: glyph.last, last: next.first }];

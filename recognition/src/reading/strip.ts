@@ -1,4 +1,5 @@
-import { FRAME_WIDTH, STRIP_HEIGHT } from '../networks/reader';
+import { PADDLE_FRAME_WIDTH } from '../networks/paddleReader';
+import { STRIP_HEIGHT } from '../networks/reader';
 import { clamp } from '../statistics';
 import type { Ink } from './ink';
 
@@ -6,9 +7,9 @@ import type { Ink } from './ink';
 const KEPT_PAPER = 12;
 /** Narrower strips are read sooner, until thin letters drop out. So narrow type is given more room. */
 const STRETCH = {
-  least: 0.72,
+  least: 0.8,
   most: 1.15,
-  perNarrowness: 0.66,
+  perNarrowness: 0.62,
 };
 const FEWEST_FRAMES = 3;
 /** The lightest and darkest pixels are partly noise, so the scale ends short of both. */
@@ -16,7 +17,7 @@ const OVERDRIVE = 1.1;
 
 /** A line of text as the reader takes it: evenly lit, and without its wide gaps. */
 export interface Strip {
-  /** From -1 for ink to 1 for paper, `STRIP_HEIGHT` rows of them. */
+  /** From 0 for paper to 1 for ink, `STRIP_HEIGHT` rows of them. */
   levels: Float32Array;
   /** For each column, the column of the ink that it shows. */
   sources: Float32Array;
@@ -25,7 +26,8 @@ export interface Strip {
 export function toStrip(ink: Ink, widening: number): Strip {
   const kept = columnsNearInk(ink);
   const stretch = widening * clamp(STRETCH.perNarrowness * narrowness(ink), STRETCH.least, STRETCH.most);
-  const width = Math.max(FEWEST_FRAMES, Math.round((kept.length * stretch) / FRAME_WIDTH)) * FRAME_WIDTH;
+  const width =
+    Math.max(FEWEST_FRAMES, Math.round((kept.length * stretch) / PADDLE_FRAME_WIDTH)) * PADDLE_FRAME_WIDTH;
   const sources = new Float32Array(width).map((_, column) => {
     const place = Math.max(0, ((column + 0.5) * kept.length) / width - 0.5);
     return Math.min(ink.width - 1.01, kept[Math.floor(place)]! + (place % 1));
@@ -59,11 +61,11 @@ function levelsAt({ grey, width, paper, contrast }: Ink, sources: Float32Array):
   for (let column = 0; column < sources.length; column++) {
     const left = sources[column]! | 0;
     const share = sources[column]! - left;
-    const gain = (2 * OVERDRIVE) / contrast[left]!;
+    const gain = OVERDRIVE / contrast[left]!;
     const midway = paper[left]! - contrast[left]! / 2;
     for (let row = 0; row < STRIP_HEIGHT; row++) {
       const level = grey[row * width + left]! * (1 - share) + grey[row * width + left + 1]! * share;
-      levels[row * sources.length + column] = clamp((level - midway) * gain, -1, 1);
+      levels[row * sources.length + column] = clamp(0.5 + (midway - level) * gain, 0, 1);
     }
   }
   return levels;

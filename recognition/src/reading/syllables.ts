@@ -1,4 +1,4 @@
-import { CARD_WORDS, JAMO, SYLLABLE, SYLLABLE_PRIORS } from '../networks/alphabet';
+import { CARD_WORDS, JAMO, KINDS, SYLLABLE, SYLLABLE_PRIORS } from '../networks/alphabet';
 import type { Frame } from '../networks/reader';
 import { bestOf, indexOfLargest, sumOf } from '../statistics';
 import type { Run } from './ctc';
@@ -28,18 +28,21 @@ const WORDS = CARD_WORDS.map((word) =>
 export function spellSyllables(runs: Run[], frames: Frame[]): Glyph[] {
   const odds = runs.map((run) => syllableOdds(frames.slice(run.first, run.last + 1)));
   for (let start = 0; start < odds.length;) start += favourKnownWord(odds.slice(start));
-  const choices = runs.map(({ first, last, peak }, index) => {
+  const choices = runs.map(({ kind, first, last, certainty }, index) => {
     const choice = indexOfLargest(odds[index]!);
-    const nearby = frames.slice(Math.max(0, first - 1), last + 2).flatMap((frame) => frame.hanja ?? []);
-    const hangul = {
-      character: SYLLABLES[choice]!.character,
-      confidence: peak * odds[index]![choice]!,
-      first,
-      last,
-    };
+    const nearby = frames.slice(Math.max(0, first - 2), last + 3).flatMap((frame) => frame.hanja ?? []);
+    const hangul =
+      kind === SYLLABLE
+        ? {
+            character: SYLLABLES[choice]!.character,
+            confidence: certainty * odds[index]![choice]!,
+            first,
+            last,
+          }
+        : { character: KINDS[kind]!, confidence: 0, first, last };
     return { hangul, hanja: bestOf(nearby, (hanja) => hanja.confidence) };
   });
-  // Our head reads Hanja as doubtful Hangul. One clear case gives away the doubtful ones beside it.
+  // Our network reads Hanja as unreadable, or as doubtful Hangul. One clear case gives away the doubtful ones beside it.
   const hasHanja = choices.some(
     ({ hangul, hanja }) => hanja && hanja.confidence > SURE && hangul.confidence < DOUBTFUL,
   );
@@ -51,9 +54,9 @@ export function spellSyllables(runs: Run[], frames: Frame[]): Glyph[] {
 
 /** The probability of each of `SYLLABLES`, from the frames of one of them. */
 function syllableOdds(frames: Frame[]): Float32Array {
-  const weight = sumOf(frames, (frame) => frame.head[SYLLABLE]!);
+  const weight = sumOf(frames, (frame) => frame.own[SYLLABLE]!);
   const jamo = frames[0]!.jamo.map((_, index) =>
-    Math.exp(sumOf(frames, (frame) => frame.head[SYLLABLE]! * Math.log(frame.jamo[index]! + 1e-12)) / weight),
+    Math.exp(sumOf(frames, (frame) => frame.own[SYLLABLE]! * Math.log(frame.jamo[index]! + 1e-12)) / weight),
   );
   const odds = new Float32Array(SYLLABLES.length);
   SYLLABLES.forEach(({ prior, initial, medial, final }, index) => {
