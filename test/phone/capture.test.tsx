@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppState, Linking } from 'react-native';
-import { permission, photoInCache } from './support/camera';
+import { permission, photoInCache, preview } from './support/camera';
 import { newPhone } from './support/launch';
 
 jest.mock('expo-camera', () => jest.requireActual('./support/camera').expoCamera);
@@ -50,6 +50,19 @@ test('acceptance check 12: three cards captured in airplane mode reach review af
   fake.recover();
   await screen.findByText('3장 차례로 검토');
   expect(statesOn(fake)).toEqual(['review', 'review', 'review']);
+});
+
+test('a single shot stills the preview, which moves again only if the photo could not be kept', async () => {
+  newPhone().launch('/capture');
+  await screen.findByLabelText('셔터');
+  jest.spyOn(File.prototype, 'move').mockRejectedValueOnce(new Error('The disk is full'));
+  await shoot(1);
+  await waitFor(() => expect(preview.resumePreview).toHaveBeenCalledTimes(1));
+
+  await shoot(1);
+  await waitFor(() => expect(screen.getPathname()).toMatch(/^\/review\//));
+  expect(preview.pausePreview).toHaveBeenCalledTimes(2);
+  expect(preview.resumePreview).toHaveBeenCalledTimes(1);
 });
 
 test.each(['lostReply', 'timeout'])(

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePalette } from '../theme/ThemeScope';
@@ -14,11 +15,16 @@ interface IconProps {
   bold?: boolean;
 }
 
-export function Icon({ icon: Drawing, size = 18, tone = 'fg', bold }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Drawing,
+  size = 18,
+  tone = 'fg',
+  bold,
+}: IconProps): ReactNode {
   const palette = usePalette();
   return (
     <View aria-hidden>
       <Drawing size={size} color={palette[tone]} strokeWidth={bold ? 2.2 : 1.6} />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
@@ -41,7 +42,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** Size, colour and weight come from the props; `className` is for layout and alignment. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'fg',
   weight,
@@ -60,7 +61,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 export function Heading({ level = 2, ...rest }: TextProps & { level?: 1 | 2 | 3 }): ReactNode {
   return <Text role="heading" aria-level={level} variant="title" {...rest} />;

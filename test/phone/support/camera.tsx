@@ -14,10 +14,12 @@ export function photoInCache(size = { width: 3024, height: 4032 }, extension = '
 
 export const permission = { get: jest.fn(), request: jest.fn() };
 
+export const preview = { pausePreview: jest.fn(), resumePreview: jest.fn() };
+
 export const expoCamera = {
   useCameraPermissions: () => [null, permission.request, permission.get],
   CameraView({ ref, onCameraReady }) {
-    useImperativeHandle(ref, () => ({ takePictureAsync: async () => photoInCache() }));
+    useImperativeHandle(ref, () => ({ ...preview, takePictureAsync: async () => photoInCache() }));
     useEffect(() => void onCameraReady(), [onCameraReady]);
     return null;
   },

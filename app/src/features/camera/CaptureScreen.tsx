@@ -3,6 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/services';
 import { ThemeScope } from '../../theme/ThemeScope';
+import { useUsualTags } from '../cardForm/useUsualTags';
+import { useStaff } from '../sharing/useStaff';
 import { LiveCamera } from './LiveCamera';
 import { WithoutCamera } from './WithoutCamera';
 import { useCameraAccess } from './useCameraAccess';
@@ -14,8 +16,16 @@ export function CaptureScreen(): ReactNode {
     <ThemeScope scheme="dark">
       {focused && <StatusBar style="light" />}
       <CameraIfAllowed />
+      <FetchForReview />
     </ThemeScope>
   );
+}
+
+/** While the user frames the card, so that these do not compete with the photo's upload. */
+function FetchForReview(): null {
+  useStaff();
+  useUsualTags();
+  return null;
 }
 
 function CameraIfAllowed(): ReactNode {

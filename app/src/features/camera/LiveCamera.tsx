@@ -45,6 +45,12 @@ export function LiveCamera({ onBroken }: { onBroken: () => void }): ReactNode {
   const camera = useRef<CameraView>(null);
   const shooting = useRef(false);
 
+  /** A still preview shows that the shot is taken, and leaves the processor to the photo. */
+  async function takeWithStillPreview(uri: string): Promise<void> {
+    await camera.current?.pausePreview();
+    if (!(await run.take([uri], 'camera'))) await camera.current?.resumePreview();
+  }
+
   async function shoot(): Promise<void> {
     // The camera refuses a second shot until the first is out; storing and sending it hold up nothing.
     if (shooting.current || !camera.current) return;
@@ -52,7 +58,7 @@ export function LiveCamera({ onBroken }: { onBroken: () => void }): ReactNode {
     haptic('press');
     try {
       const { uri } = await camera.current.takePictureAsync({ imageType: 'jpg', quality: 0.9 });
-      await run.take([uri], 'camera');
+      await (mode === 'single' ? takeWithStillPreview(uri) : run.take([uri], 'camera'));
     } catch {
       snack.show({
         kind: 'bad',

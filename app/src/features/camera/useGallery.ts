@@ -4,7 +4,7 @@ import { useSnack } from '../../ui/useSnack';
 import type { Run } from './useRun';
 
 /** Opens the system's picker, which needs no permission, and hands the chosen photos to the run. */
-export function useGallery(run: Run): () => Promise<void> {
+export function useGallery(run: Run): () => Promise<unknown> {
   const { t } = useTranslation();
   const snack = useSnack();
   return () =>

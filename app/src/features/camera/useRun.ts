@@ -14,12 +14,15 @@ export interface Run {
   batchId: string;
   taken: number;
   room: number;
-  /** In batch mode these join the run. Otherwise one photo opens Review, and several open the queue. */
-  take(uris: string[], source: CaptureSource): Promise<void>;
+  /**
+   * In batch mode these join the run. Otherwise one photo opens Review, and several open the queue.
+   * Resolves to whether another screen is opening.
+   */
+  take(uris: string[], source: CaptureSource): Promise<boolean>;
   remove(id: string): void;
 }
 
-const HEAD_START_MS = 60;
+const HEAD_START_MS = 30;
 
 /** Drawing Review would hold up the upload. Once that is under way, Review is drawn while the server reads. */
 const headStart = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, HEAD_START_MS));
@@ -71,16 +74,17 @@ export function useRun(inBatchMode: boolean): Run {
     room: LIMITS.batchPhotos - taken,
     async take(uris, source) {
       const [first, ...others] = uris;
-      if (!first) return;
+      if (!first) return false;
       if (inBatchMode || others.length > 0) {
         void addToBatch(uris, source);
         if (!inBatchMode) router.dismissTo('/queue');
-        return;
+        return !inBatchMode;
       }
       const id = newId();
-      if (!(await keep(first, { id, source }))) return;
+      if (!(await keep(first, { id, source }))) return false;
       await headStart();
       router.replace(`/review/${id}`);
+      return true;
     },
     remove(id) {
       outbox.enqueue({ kind: 'discard', input: { id } });

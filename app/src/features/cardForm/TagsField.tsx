@@ -4,10 +4,10 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFilterValues } from '../../services/cards/useFilterValues';
 import { Chip } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
 import type { FieldProps } from '../../ui/Field';
+import { useUsualTags } from './useUsualTags';
 
 const OFFERED_TAGS = 6;
 
@@ -30,9 +30,7 @@ interface TagsFieldProps extends Pick<FieldProps, 'ref'> {
 export function TagsField({ value, onChange, ref }: TagsFieldProps): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const usual = useFilterValues({ book: 'my', of: 'tag' }).data ?? [];
-  const offered = usual
-    .map((tag) => tag.value)
+  const offered = useUsualTags()
     .filter((tag) => !value.includes(tag))
     .slice(0, OFFERED_TAGS);
   const limits = { most: LIMITS.tagsPerCard, length: LIMITS.tagLength };

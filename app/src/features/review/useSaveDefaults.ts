@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { RECENT_MS } from '../../services/api/queryClient';
 import { useServices } from '../../services/services';
 import { useStoredState } from '../../services/storage/hooks';
 import { ShareChoice, stillPossible } from '../sharing/shareChoice';
@@ -18,7 +19,7 @@ const scopeAlone = (sharing: ShareChoice): ShareChoice =>
 /** The options that the last card was saved with, and the way to remember others. */
 export function useSaveDefaults(): [SaveOptions, (used: Partial<SaveOptions>) => void] {
   const [last, setLast] = useStoredState(LAST_USED);
-  const { owner, people } = useAudience();
+  const { owner, people } = useAudience(RECENT_MS);
   // Without an address book, every save would download a file.
   const hasAddressBook = useServices().contacts.addressBook !== null;
   const { sharing = TEAM, inMyBook = true, toContacts = hasAddressBook } = last;

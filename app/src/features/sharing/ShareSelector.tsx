@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RECENT_MS } from '../../services/api/queryClient';
 import { Icon } from '../../ui/Icon';
 import { dotted } from '../../ui/PersonRow';
 import { Text } from '../../ui/Text';
@@ -20,7 +21,7 @@ interface ShareSelectorProps {
 export function ShareSelector({ value, onChange }: ShareSelectorProps): ReactNode {
   const { t } = useTranslation();
   const [sheet, showSheet] = useSheet();
-  const audience = useAudience().seenBy(value);
+  const audience = useAudience(RECENT_MS).seenBy(value);
   return (
     <>
       <Touch onPress={showSheet} className="min-h-12 flex-row items-center gap-2.5 rounded bg-block px-3">

@@ -12,9 +12,9 @@ interface Audience {
 }
 
 /** Who would see a card of the signed-in user. */
-export function useAudience(): Audience {
+export function useAudience(staleTime?: number): Audience {
   const { user, team } = useMe();
-  const staff = useStaff().data;
+  const staff = useStaff(staleTime).data;
   const teamId = staff?.people.find(({ id }) => id === user.id)?.teamId;
   // The staff list is fetched more often than the session, so it is the first to know of a move.
   const owner = { id: user.id, team: staff ? (staff.teams.find(({ id }) => id === teamId) ?? null) : team };

@@ -4,9 +4,13 @@ import { useConnection } from '../../services/api/hooks';
 import { useKeptQuery } from '../../services/api/useKeptQuery';
 
 /** Active staff and teams. The device keeps a copy, so that sharing can be chosen offline. */
-export function useStaff(): UseQueryResult<Staff> {
+export function useStaff(staleTime?: number): UseQueryResult<Staff> {
   const { api, client } = useConnection();
-  return useKeptQuery('staff', Staff, api.company.staff.queryKey(), (signal) =>
-    client.company.staff(undefined, { signal }),
+  return useKeptQuery(
+    'staff',
+    Staff,
+    api.company.staff.queryKey(),
+    (signal) => client.company.staff(undefined, { signal }),
+    staleTime,
   );
 }

@@ -9,6 +9,7 @@ export function useKeptQuery<Data>(
   schema: z.ZodType<Data>,
   queryKey: QueryKey,
   load: (signal: AbortSignal) => Promise<Data>,
+  staleTime = 0,
 ): UseQueryResult<Data> {
   const { cache } = useUserStorage();
   return useQuery({
@@ -24,5 +25,6 @@ export function useKeptQuery<Data>(
     },
     initialData: () => cache.read(name, schema),
     initialDataUpdatedAt: 0,
+    staleTime,
   });
 }

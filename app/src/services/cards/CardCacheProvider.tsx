@@ -1,8 +1,10 @@
 import { Card } from '@inyeon/contract';
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useConnection } from '../api/hooks';
-import { useOutbox, useUnsent } from '../outbox/OutboxProvider';
+import { useOutbox, useOutboxState } from '../outbox/OutboxProvider';
+import { isCardTask } from '../outbox/tasks';
 import { provided } from '../provided';
 import { useMe } from '../session/useMe';
 import { useSession } from '../session/useSession';
@@ -23,7 +25,8 @@ export function CardCacheProvider({ children }: { children: ReactNode }): ReactN
   const { user } = useMe();
   const session = useSession();
   const outbox = useOutbox();
-  const waiting = useUnsent();
+  // Without the photos, or each shot would draw every open list of cards again.
+  const waiting = useOutboxState(useShallow(({ items }) => items.filter(isCardTask)));
   const { fetchFile } = useConnection();
   const storage = useUserStorage().cache;
   const [cache] = useState(

@@ -29,7 +29,7 @@ function countValues(cards: SeenCard[], { of, q = '' }: ValuesQuery): FilterValu
 }
 
 /** The commonest companies or tags of a book; offline, of the cards on the device. */
-export function useFilterValues(input: ValuesQuery): UseQueryResult<FilterValue[]> {
+export function useFilterValues(input: ValuesQuery, staleTime = 0): UseQueryResult<FilterValue[]> {
   const { api, client } = useConnection();
   const { user } = useMe();
   const cache = useCardCache();
@@ -41,6 +41,7 @@ export function useFilterValues(input: ValuesQuery): UseQueryResult<FilterValue[
     queryFn: async ({ signal }) =>
       online ? (await client.cards.filterValues(input, { signal })).items : countValues(cached(), input),
     placeholderData: keepPreviousData,
+    staleTime,
     gcTime: 0,
   });
 }
