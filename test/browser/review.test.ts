@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { blankPhoto, capture, samplePhoto } from '../support/sampleCards';
 import { field, myCards, shoot } from './support/cardForm';
+import { PC } from './support/chromium';
 import { button, expect, expectAccessible, test } from './support/fixtures';
 
 test('acceptance check 3: a captured card is filled in, and saving puts it in My', async ({
@@ -72,12 +73,33 @@ test('what is typed offline stays when the reading arrives', async ({ openPhone,
   await expect(field(page, '직함')).toHaveValue('부사장');
 });
 
+test('Retake drops the shot and opens the camera, and Discard asks first', async ({ openPhone, office }) => {
+  const waiting = async () => (await office.member.api.captures.list({})).items.map(({ id }) => id);
+  const page = await openPhone(office.member, '/cards');
+  await shoot(page);
+  await expect(field(page, '이름')).toHaveValue('함새롬');
+  await button(page, '다시 찍기').click();
+  await expect.poll(waiting).toEqual([]);
+
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  await button(page, '셔터').click();
+  await expect(field(page, '이름')).toHaveValue('함새롬');
+  await page.getByText('이 명함 버리기').click();
+  expect(await waiting()).toHaveLength(1);
+  await button(page, '버리기').click();
+  await expect(page).toHaveURL(/\/cards$/);
+  await expect.poll(waiting).toEqual([]);
+});
+
 test('a photo that cannot be read is typed in, and keeps its image', async ({ openPc, office }) => {
   const { id } = await capture(office.member, await blankPhoto());
   const page = await openPc(office.member, `/review/${id}`);
   await expect(button(page, '다시 시도')).toBeVisible();
   await button(page, '명함 사진 크게 보기').click();
-  await expect(page.getByRole('dialog').getByRole('img', { name: '명함 사진' })).toBeVisible();
+  const photo = page.getByRole('dialog').getByRole('img', { name: '명함 사진' });
+  await expect(photo).toBeVisible();
+  await button(page, '확대').click();
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBe(2 * PC.viewport.width);
   await button(page, '닫기').click();
   await field(page, '회사').fill('별하물류');
   await expectAccessible(page);
