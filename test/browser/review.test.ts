@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import type { Route } from '@playwright/test';
 import { blankPhoto, capture, samplePhoto } from '../support/sampleCards';
 import { field, myCards, shoot } from './support/cardForm';
 import { PC } from './support/chromium';
@@ -69,6 +70,17 @@ test('what is typed offline stays when the reading arrives', async ({ openPhone,
   await button(page, '셔터').click();
   await field(page, '직함').fill('부사장');
   await page.context().setOffline(false);
+  await expect(field(page, '이름')).toHaveValue('함새롬');
+  await expect(field(page, '직함')).toHaveValue('부사장');
+});
+
+test('a reading that is late leaves the photo and the form to type in', async ({ openPhone, office }) => {
+  const page = await openPhone(office.member, '/cards');
+  const held = new Promise<Route>((resolve) => page.route('**/api/captures', resolve, { times: 1 }));
+  await shoot(page);
+  await field(page, '직함').fill('부사장');
+  await expect(button(page, '명함 사진 크게 보기').locator('img')).toHaveAttribute('src', /^blob:/);
+  await (await held).continue();
   await expect(field(page, '이름')).toHaveValue('함새롬');
   await expect(field(page, '직함')).toHaveValue('부사장');
 });

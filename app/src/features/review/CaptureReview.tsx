@@ -14,6 +14,7 @@ import type { useNextCapture } from '../captures/useNextCapture';
 import { useCardForm } from '../cardForm/useCardForm';
 import { NewCardForm } from './NewCardForm';
 import { useConfirmDiscard } from './useConfirmDiscard';
+import { useReadingIsDue } from './useReadingIsDue';
 
 export interface Onward {
   /** Its place in the queue, when the queue is being gone through card by card. */
@@ -30,6 +31,7 @@ export function CaptureReview({ capture, run, onDone }: { capture: Capture } & O
   const confirmDiscard = useConfirmDiscard();
   const form = useCardForm(capture.id, capture.fields);
   const photo = useCaptureImage(capture);
+  const isReadingDue = useReadingIsDue(capture);
   const image = capture.onDevice ? { imageUri: photo?.uri } : { imageKey: capture.imageKey };
 
   async function discard(mustAsk: boolean, leave: () => void): Promise<void> {
@@ -57,10 +59,11 @@ export function CaptureReview({ capture, run, onDone }: { capture: Capture } & O
       header={header}
       form={form}
       card={{ source: capture.source, captureId: capture.id, candidates: capture.duplicates, image }}
-      photo={photo}
+      photo={isReadingDue ? null : photo}
       reading={capture}
+      isReadingDue={isReadingDue}
       saveLabel={run?.nextId ? t('review.saveAndNext') : undefined}
-      onDiscard={drop}
+      onDiscard={isReadingDue ? undefined : drop}
       onDone={onDone}
     >
       <CaptureProgress capture={capture} />

@@ -24,6 +24,8 @@ interface NewCardFormProps {
   /** Null while a photo is being opened; absent for a card without one. */
   photo?: PictureProps['source'];
   reading?: Reading;
+  /** Holds back the fields, which are about to be filled. */
+  isReadingDue?: boolean;
   saveLabel?: string;
   onDiscard?: () => void;
   onDone: () => void;
@@ -38,6 +40,7 @@ export function NewCardForm({
   card,
   photo,
   reading,
+  isReadingDue,
   saveLabel,
   onDiscard,
   onDone,
@@ -92,10 +95,14 @@ export function NewCardForm({
       header={header}
       photo={photo === undefined ? undefined : { source: photo, region }}
       page={comparison ? 'duplicates' : 'fields'}
-      footer={footer()}
+      footer={isReadingDue ? undefined : footer()}
     >
       {children}
-      {comparison ? <DuplicatePanel comparison={comparison} captured={!!card.captureId} /> : fields()}
+      {comparison ? (
+        <DuplicatePanel comparison={comparison} captured={!!card.captureId} />
+      ) : (
+        !isReadingDue && fields()
+      )}
       <View className="-my-2 flex-row flex-wrap justify-center gap-x-6">
         {comparison && (
           <TextLink tone="fg-soft" label={t('duplicates.editFirst')} onPress={flow.showFields} />
