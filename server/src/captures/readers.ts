@@ -24,7 +24,7 @@ const DEFAULTS: ReaderOptions = {
 // Each thread holds its own copy of the networks.
 const MOST_THREADS = 2;
 // A batch keeps every core busy, and other requests should not queue behind it.
-const NICENESS = 5;
+const NICENESS = 10;
 
 class Reader {
   readonly ready: Promise<unknown>;
