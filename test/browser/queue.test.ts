@@ -118,5 +118,6 @@ test('an offline save that meets a duplicate needs attention, and opens with its
   await expect(page.getByRole('heading', { name: '처리 필요' })).toBeVisible();
   await page.getByRole('button', { name: /새 명함/ }).click();
   await expect(page).toHaveURL(/\/unsent\//);
+  await expect(button(page, '명함 사진 크게 보기')).toBeVisible();
   await expect(page.getByText(teammate.name).first()).toBeVisible();
 });

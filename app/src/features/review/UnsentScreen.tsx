@@ -1,5 +1,5 @@
 import { ApiError, mediaPath } from '@inyeon/contract';
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -13,7 +13,6 @@ import type { ItemOf } from '../../services/outbox/tasks';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { TopBar } from '../../ui/TopBar';
-import { useCaptures } from '../captures/useCaptures';
 import { useCardForm } from '../cardForm/useCardForm';
 import { EditCardForm } from './EditCardForm';
 import { NewCardForm } from './NewCardForm';
@@ -72,7 +71,9 @@ function RefusedSave({ item, ...rest }: RefusedProps<'save'>): ReactNode {
   const { api, imageSource } = useConnection();
   const form = useCardForm(key, input);
   const captureId = usableCaptureId(item);
-  const imageKey = useCaptures().data?.find((capture) => capture.id === captureId)?.imageKey;
+  const imageKey = useQuery(
+    api.captures.get.queryOptions({ input: captureId ? { id: captureId } : skipToken }),
+  ).data?.imageKey;
   // The refusal may be days old, and a card that was locked then may have been shared since.
   const matches =
     useQuery(api.cards.findDuplicates.queryOptions({ input: { ...input, exceptId: id } })).data ?? refusal;
