@@ -59,11 +59,11 @@ export function CaptureReview({ capture, run, onDone }: { capture: Capture } & O
       header={header}
       form={form}
       card={{ source: capture.source, captureId: capture.id, candidates: capture.duplicates, image }}
-      photo={isReadingDue ? null : photo}
+      photo={photo}
       reading={capture}
       isReadingDue={isReadingDue}
       saveLabel={run?.nextId ? t('review.saveAndNext') : undefined}
-      onDiscard={isReadingDue ? undefined : drop}
+      onDiscard={drop}
       onDone={onDone}
     >
       <CaptureProgress capture={capture} />

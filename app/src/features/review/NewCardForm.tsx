@@ -9,6 +9,7 @@ import type { PictureProps } from '../../ui/Picture';
 import { TextLink } from '../../ui/TextLink';
 import { CardFields } from '../cardForm/CardFields';
 import { CardFormLayout } from '../cardForm/CardFormLayout';
+import { FieldOutlines } from '../cardForm/FieldOutlines';
 import type { CardForm } from '../cardForm/useCardForm';
 import { DuplicateChoices } from '../duplicates/DuplicateChoices';
 import { DuplicatePanel } from '../duplicates/DuplicatePanel';
@@ -24,7 +25,7 @@ interface NewCardFormProps {
   /** Null while a photo is being opened; absent for a card without one. */
   photo?: PictureProps['source'];
   reading?: Reading;
-  /** Holds back the fields, which are about to be filled. */
+  /** Holds back the photo and the fields, which are about to change. */
   isReadingDue?: boolean;
   saveLabel?: string;
   onDiscard?: () => void;
@@ -54,6 +55,15 @@ export function NewCardForm({
   const unsure = reading?.unsure.filter((field) => !(field in changes));
   const comparison = useComparison(form.content(), flow.isComparing ? candidates : [], unsure);
   const region = focused && !comparison ? reading?.regions[focused] : undefined;
+
+  if (isReadingDue) {
+    return (
+      <CardFormLayout header={header} photo={{ source: null }} page="fields">
+        {children}
+        <FieldOutlines />
+      </CardFormLayout>
+    );
+  }
 
   const footer = (): ReactNode =>
     comparison ? (
@@ -95,14 +105,10 @@ export function NewCardForm({
       header={header}
       photo={photo === undefined ? undefined : { source: photo, region }}
       page={comparison ? 'duplicates' : 'fields'}
-      footer={isReadingDue ? undefined : footer()}
+      footer={footer()}
     >
       {children}
-      {comparison ? (
-        <DuplicatePanel comparison={comparison} captured={!!card.captureId} />
-      ) : (
-        !isReadingDue && fields()
-      )}
+      {comparison ? <DuplicatePanel comparison={comparison} captured={!!card.captureId} /> : fields()}
       <View className="-my-2 flex-row flex-wrap justify-center gap-x-6">
         {comparison && (
           <TextLink tone="fg-soft" label={t('duplicates.editFirst')} onPress={flow.showFields} />
