@@ -1,3 +1,4 @@
+import { KINDS, UNREADABLE } from '../networks/alphabet';
 import { meanOf } from '../statistics';
 
 /** One character, and where along its line it was seen. */
@@ -17,7 +18,7 @@ export function isPrinted({ character }: Glyph): boolean {
 }
 
 export function isLetterOrDigit({ character }: Pick<Glyph, 'character'>): boolean {
-  return /[\p{L}\d\ufffd]/u.test(character);
+  return /[\p{L}\d]/u.test(character) || character === KINDS[UNREADABLE];
 }
 
 export function middleOf({ first, last }: Glyph): number {
@@ -31,4 +32,15 @@ export function textOf(glyphs: Glyph[]): string {
 /** The mean confidence of the letters and digits. */
 export function legibility(glyphs: Glyph[]): number {
   return meanOf(glyphs.filter(isLetterOrDigit), (glyph) => glyph.confidence);
+}
+
+/** The word that loses such a character is left in doubt, so that its field is marked. */
+export function withoutUnreadable(glyphs: Glyph[]): Glyph[] {
+  const isUnreadable = (index: number): boolean => glyphs[index]?.character === KINDS[UNREADABLE];
+  return glyphs.flatMap((glyph, index) => {
+    if (isUnreadable(index)) return [];
+    return isUnreadable(index - 1) || isUnreadable(index + 1)
+      ? { ...glyph, confidence: glyph.confidence / 2 }
+      : glyph;
+  });
 }

@@ -4,7 +4,7 @@ import type { Reader } from '../networks/reader';
 import type { Raster } from '../photo/raster';
 import { bestOf, clamp } from '../statistics';
 import type { TextLine } from '../types';
-import { legibility, middleOf, textOf } from './glyph';
+import { legibility, middleOf, textOf, withoutUnreadable } from './glyph';
 import { lineReader, type LineReader, type LineReading } from './lineReader';
 import { settleLookalikes } from './lookalikes';
 import { separateMixedSizes } from './mixedSizes';
@@ -56,7 +56,8 @@ async function readAll(read: LineReader, card: Raster, boxes: Box[], wayUp: WayU
   );
 }
 
-function toTextLine({ box, glyphs }: LineReading, upright: (point: Point) => Point): TextLine {
+function toTextLine({ box, glyphs: all }: LineReading, upright: (point: Point) => Point): TextLine {
+  const glyphs = withoutUnreadable(all);
   return {
     text: settleLookalikes(textOf(glyphs)),
     confidences: glyphs.map((glyph) => Math.min(1, glyph.confidence)),
