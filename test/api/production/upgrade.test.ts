@@ -11,7 +11,9 @@ import { createStorage } from '../../support/server';
 
 async function databaseAfter(migrationCount: number) {
   const { settings, remove } = await createStorage();
-  const pool = new pg.Pool({ connectionString: settings.DATABASE_URL }).on('error', console.error);
+  const pool = new pg.Pool({ connectionString: settings.DATABASE_URL });
+  // The job queue warns of a pool without these.
+  pool.on('error', console.error).on('connect', (client) => client.on('error', console.error));
   onTestFinished(async () => void (await pool.end().then(remove)));
 
   const migrationsFolder = settings.MEDIA_DIR;
