@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/services';
 import { ThemeScope } from '../../theme/ThemeScope';
-import { useUsualTags } from '../cardForm/useUsualTags';
 import { useStaff } from '../sharing/useStaff';
 import { LiveCamera } from './LiveCamera';
 import { WithoutCamera } from './WithoutCamera';
@@ -21,10 +20,9 @@ export function CaptureScreen(): ReactNode {
   );
 }
 
-/** While the user frames the card, so that these do not compete with the photo's upload. */
+/** While the user frames the card, so that the staff list does not compete with the photo's upload. */
 function FetchForReview(): null {
   useStaff();
-  useUsualTags();
   return null;
 }
 
