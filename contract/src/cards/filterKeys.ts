@@ -7,6 +7,8 @@ export const companyNameKey = (name: string): string => lettersAndDigits(without
 /** The same for "VIP 고객" and "vip고객". Marks count, so that C and C++ stay apart. */
 export const tagKey = (tag: string): string => tag.toLowerCase().replaceAll(' ', '');
 
+export const hasTag = (tags: string[], tag: string): boolean => tags.map(tagKey).includes(tagKey(tag));
+
 /** Each tag once, as it was first spelt. */
 export function distinctTags(tags: string[]): string[] {
   const seen = new Set(['']);

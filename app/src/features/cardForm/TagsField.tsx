@@ -1,4 +1,4 @@
-import { LIMITS, Tags } from '@inyeon/contract';
+import { distinctTags, hasTag, LIMITS, Tags } from '@inyeon/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -11,14 +11,7 @@ import { useUsualTags } from './useUsualTags';
 
 const OFFERED_TAGS = 6;
 
-const parseTags = (text: string): string[] => [
-  ...new Set(
-    text
-      .split(/[,#，、]/)
-      .map((tag) => tag.trim())
-      .filter(Boolean),
-  ),
-];
+const parseTags = (text: string): string[] => distinctTags(text.split(/[,#，、]/).map((tag) => tag.trim()));
 
 interface TagsFieldProps extends Pick<FieldProps, 'ref'> {
   value: string[];
@@ -31,7 +24,7 @@ export function TagsField({ value, onChange, ref }: TagsFieldProps): ReactNode {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const offered = useUsualTags()
-    .filter((tag) => !value.includes(tag))
+    .filter((tag) => !hasTag(value, tag))
     .slice(0, OFFERED_TAGS);
   const limits = { most: LIMITS.tagsPerCard, length: LIMITS.tagLength };
   return (

@@ -1,4 +1,4 @@
-import { CONTACT_FIELDS, correctField, tagKey } from '@inyeon/contract';
+import { CONTACT_FIELDS, correctField, hasTag } from '@inyeon/contract';
 import type { Card, CardContent, ContactField } from '@inyeon/contract';
 import { withLine } from '../cardForm/cardValues';
 
@@ -16,7 +16,7 @@ const asHashtags = (tags: string[]): string => tags.map((tag) => `#${tag}`).join
 function additions(card: Card, content: CardContent): Difference[] {
   const stored = card.memo ?? '';
   const memo = content.memo?.trim() ?? '';
-  const tags = content.tags?.filter((tag) => !card.tags.map(tagKey).includes(tagKey(tag))) ?? [];
+  const tags = content.tags?.filter((tag) => !hasTag(card.tags, tag)) ?? [];
   const found: Difference[] = [];
   if (!stored.includes(memo)) {
     found.push({ field: 'memo', stored, incoming: memo, edit: { memo: withLine(stored, memo) } });

@@ -1,4 +1,4 @@
-import { companyNameKey, searchTerms, searchTextOf, tagKey } from '@inyeon/contract';
+import { companyNameKey, hasTag, searchTerms, searchTextOf } from '@inyeon/contract';
 import type { Book, Card, CardFilter, SeenCard, User } from '@inyeon/contract';
 import { titleOf } from './cardNames';
 
@@ -33,7 +33,7 @@ function isInBook({ card, inTeamBook }: Listed, book: Book, viewer: Viewer): boo
 function hasDetails(card: Card, { tag, ownerId, from, to }: CardFilter): boolean {
   const createdAt = Date.parse(card.createdAt);
   return (
-    (!tag || card.tags.map(tagKey).includes(tagKey(tag))) &&
+    (!tag || hasTag(card.tags, tag)) &&
     (!ownerId || card.ownerId === ownerId) &&
     (!from || createdAt >= Date.parse(from)) &&
     (!to || createdAt < Date.parse(to))
